@@ -1,0 +1,24 @@
+import { LIMITS } from '../limits';
+import { normalizeTypedText } from './normalize';
+import { acceptInput, rejectInput, type ParseResult } from './parseResult';
+
+const SEPARATORS = /[\s\p{Pd}().]/gu;
+const COUNTRY_PREFIX = /^(?:\+86|0086|86(?=\d{11}$))/;
+
+/** Parses a mainland mobile number into its 11 digits. */
+export function parsePhone(text: string): ParseResult<string> {
+  const digits = normalizeTypedText(text).replace(SEPARATORS, '').replace(COUNTRY_PREFIX, '');
+  if (!/^\d{11}$/.test(digits)) return rejectInput('phone-length');
+  if (!digits.startsWith('1')) return rejectInput('phone-prefix');
+  return acceptInput(digits);
+}
+
+/** Extracts the sign-in code from typed digits or from a whole pasted SMS. */
+export function parseSmsCode(text: string): ParseResult<string> {
+  const normalized = normalizeTypedText(text);
+  const digitRuns = [normalized, normalized.replace(SEPARATORS, '')].flatMap(
+    (form) => form.match(/\d+/g) ?? [],
+  );
+  const code = digitRuns.find((run) => run.length === LIMITS.smsCodeLength);
+  return code ? acceptInput(code) : rejectInput('sms-code-format');
+}

@@ -1,0 +1,13 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { initializeI18n } from '../../src/i18n';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+initializeI18n('en');
