@@ -5,14 +5,54 @@ import { acceptInput, rejectInput, type ParseResult } from './parseResult';
 /** Uppercase letters and digits without O, 0, I and 1. */
 export const INVITE_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 
-const CODE = `([${INVITE_CODE_ALPHABET}]{${LIMITS.inviteCodeLength}})(?![A-Z0-9])`;
-const LINKED_CODE = new RegExp(`(?:JOIN|INVITE)/${CODE}`);
-const BARE_CODE = new RegExp(`^${CODE}$`);
+const CODE = `[${INVITE_CODE_ALPHABET}]{${LIMITS.inviteCodeLength}}`;
+const HALF_CODE = `[${INVITE_CODE_ALPHABET}]{${LIMITS.inviteCodeLength / 2}}`;
+const LABEL = '(?:(?:邀请|邀請|班级)[码碼][是为]?|code(?: is|\\s*:))';
 
-/** Returns the invite code in a typed code, a link or a whole pasted message. */
+const EXACT_CODE = new RegExp(`^${CODE}$`, 'i');
+const LINKED_CODE = new RegExp(`(?:join|invite)(?:/|%2F)(${CODE})(?![A-Z0-9])`, 'gi');
+const LABELLED_CODE = new RegExp(
+  `${LABEL}[\\s:"'“‘「『【《<([]*(${HALF_CODE}[ -]?${HALF_CODE})(?![A-Z0-9])`,
+  'gi',
+);
+const URLS = /[a-z]+:\/\/[!-~]*/gi;
+const SEPARATORS = /[\s\p{P}]/gu;
+
+function captureAll(text: string, pattern: RegExp): string[] {
+  return [...text.matchAll(pattern)].flatMap((match) => match[1] ?? []);
+}
+
+/** Returns the words outside URLs, except plain numbers and ordinary words such as "parent". */
+function listCodeLikeWords(text: string): string[] {
+  const words = text.replace(URLS, ' ').match(/[a-z0-9]+/gi) ?? [];
+  return words.filter((word) => !/^(?:\d+|[A-Z]?[a-z]+|WeChat)$/.test(word));
+}
+
+function listDistinctCodes(candidates: string[]): string[] {
+  const codes = candidates
+    .map((candidate) => candidate.replace(SEPARATORS, ''))
+    .filter((candidate) => EXACT_CODE.test(candidate))
+    .map((code) => code.toUpperCase());
+  return [...new Set(codes)];
+}
+
+/**
+ * Returns the invite code in a typed code, a link or a whole pasted message.
+ * Returns null when `text` holds no code, or several different codes of equal precedence.
+ */
 export function findInviteCode(text: string): string | null {
-  const normalized = normalizeTypedText(text).toUpperCase();
-  return (LINKED_CODE.exec(normalized) ?? BARE_CODE.exec(normalized.replace(/\s/g, '')))?.[1] ?? null;
+  const normalized = normalizeTypedText(text);
+  const candidatesByPrecedence = [
+    [normalized],
+    captureAll(normalized, LINKED_CODE),
+    captureAll(normalized, LABELLED_CODE),
+    listCodeLikeWords(normalized),
+  ];
+  for (const candidates of candidatesByPrecedence) {
+    const [code, ...otherCodes] = listDistinctCodes(candidates);
+    if (code !== undefined) return otherCodes.length === 0 ? code : null;
+  }
+  return null;
 }
 
 export function parseInviteCode(text: string): ParseResult<string> {

@@ -3,14 +3,20 @@ import { countCodePoints } from '../text';
 import { normalizeTypedText } from './normalize';
 import { acceptInput, rejectInput, type ParseResult } from './parseResult';
 
-const MIDDLE_DOTS = /\s*[·•‧∙⋅・●.]\s*/gu;
-const NAME_PATTERN = /^[\p{L}\p{N}][\p{L}\p{M}\p{N} ·()'’-]*$/u;
+const MIDDLE_DOTS = /[·•‧∙⋅・●▪⸱.]/g;
+/** Dictation and the keyboard's double-space shortcut append these. */
+const TRAILING_PUNCTUATION = /[。·,、;!]+$/;
+const NAME_PATTERN = /^[\p{L}\p{N}][\p{L}\p{M}\p{N} ·()'-]*$/u;
 
-/** Unifies middle dots and removes whitespace, except for one space between Latin words. */
+/** Unifies middle dots, brackets and apostrophes. Removes whitespace, except for one space between Latin words. */
 export function normalizeName(text: string): string {
   return normalizeTypedText(text)
-    .replace(MIDDLE_DOTS, '·')
     .replace(/\s+/g, ' ')
+    .replace(MIDDLE_DOTS, '·')
+    .replace(/[【〔[]/g, '(')
+    .replace(/[】〕\]]/g, ')')
+    .replaceAll('’', "'")
+    .replace(TRAILING_PUNCTUATION, '')
     .replace(/(?<!\p{Script=Latin}) | (?!\p{Script=Latin})/gu, '');
 }
 

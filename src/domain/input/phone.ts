@@ -2,12 +2,17 @@ import { LIMITS } from '../limits';
 import { normalizeTypedText } from './normalize';
 import { acceptInput, rejectInput, type ParseResult } from './parseResult';
 
-const SEPARATORS = /[\s\p{Pd}().]/gu;
+const SEPARATORS = /[\s\p{Pd}−().·]/gu;
+/** A label copied with the number, such as "tel:" or "手机:". */
+const LABEL_PREFIX = /^\D*:/;
 const COUNTRY_PREFIX = /^(?:\+86|0086|86(?=\d{11}$))/;
 
 /** Parses a mainland mobile number into its 11 digits. */
 export function parsePhone(text: string): ParseResult<string> {
-  const digits = normalizeTypedText(text).replace(SEPARATORS, '').replace(COUNTRY_PREFIX, '');
+  const digits = normalizeTypedText(text)
+    .replace(LABEL_PREFIX, '')
+    .replace(SEPARATORS, '')
+    .replace(COUNTRY_PREFIX, '');
   if (!/^\d{11}$/.test(digits)) return rejectInput('phone-length');
   if (!digits.startsWith('1')) return rejectInput('phone-prefix');
   return acceptInput(digits);
