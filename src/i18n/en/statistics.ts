@@ -1,4 +1,54 @@
 import type { Translation } from '../translation';
 import type { statistics as source } from '../zh/statistics';
 
-export const statistics: Translation<typeof source> = {};
+export const statistics: Translation<typeof source> = {
+  classTitle: 'Class statistics',
+  studentTitle: 'Pupil',
+  term: 'Term',
+  terms: {
+    autumn: 'Autumn {{startYear}}',
+    spring: 'Spring {{endYear}}',
+  },
+  taskCount: 'Tasks',
+  flowers: 'Flowers',
+  trend: 'Task by task',
+  latestTasks: 'The last {{count}} tasks',
+  exportTerm: 'Export this term (CSV)',
+  mostImproved: 'Most improved',
+  mostImprovedHint: 'Compares the earlier and later half of each type of task.',
+  mostImprovedEmpty: 'Pupils whose scores rise appear here after two tasks of one type.',
+  averageChange: 'Average {{earlierAverage}} → {{laterAverage}}',
+  withoutFlower: 'No flower lately',
+  withoutFlowerHint: '{{count}} pupils have had none in {{dayCount}} days. The longest wait comes first.',
+  withoutFlowerHint_one: '1 pupil has had none in {{dayCount}} days.',
+  withoutFlowerEmpty: 'Every pupil has had a flower in the last {{dayCount}} days.',
+  tasks: 'All tasks',
+  taskTotals: '{{date}} · {{completion}} complete',
+  noScore: 'No score',
+  removed: 'This pupil was removed from the class and is left out of its statistics.',
+  recurring: {
+    title: 'Characters that keep going wrong',
+    empty: 'No character keeps going wrong.',
+    missCount: '{{count}} times',
+  },
+  empty: {
+    title: 'No tasks to count yet',
+    message: 'Completion and score trends appear here after your first task.',
+  },
+  csv: {
+    name: 'Name',
+    state: 'Status',
+    finalScore: 'Final score',
+    band: 'Band',
+    aiScore: 'AI score',
+    teacherScore: 'Teacher’s score',
+    missedCharacters: 'Missed characters',
+    metDayCount: 'Days met',
+    attemptCount: 'Attempts',
+    submittedAt: 'Last submitted',
+    flowerCount: 'Flowers',
+    teacherComment: 'Teacher’s comment',
+    completionPercent: 'Completion (%)',
+    averageScore: 'Average',
+  },
+};

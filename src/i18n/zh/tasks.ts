@@ -1,1 +1,55 @@
-export const tasks = {};
+export const tasks = {
+  title: '任务',
+  newTask: '布置任务',
+  classFilter: '按班级筛选',
+  allClasses: '全部班级',
+  submitted: '已交',
+  submittedOfTotal: '已交 {{submittedCount}}/{{studentCount}}',
+  loadOlder: '查看更早的任务',
+  schedule: {
+    active: '{{time}} 截止',
+    scheduled: '{{time}} 开始',
+    ended: '{{time}} 已结束',
+  },
+  empty: {
+    title: '还没有任务',
+    message: '从资源库选一首古诗，孩子一交，结果就会出现在这里。',
+    action: '去资源库看看',
+  },
+  noClass: {
+    title: '先创建一个班级',
+    message: '有了班级，就可以布置朗读、写字和整本书阅读。',
+    action: '创建班级',
+  },
+  actions: {
+    title: '任务操作',
+    publishAgain: '再布置一次',
+    correct: '修改任务',
+    hasWork: '已有学生提交或打卡',
+    exportCsv: '导出成绩表（CSV）',
+  },
+  end: {
+    action: '提前结束',
+    question: '现在结束任务？',
+    message: '还有 {{count}} 人未交。结束后不能再提交，延长截止时间可以重新开放。',
+    messageAllSubmitted: '结束后不能再重交，延长截止时间可以重新开放。',
+    confirm: '结束任务',
+    done: '任务已结束',
+  },
+  extend: {
+    action: '延长截止时间',
+    current: '原截止时间：{{time}}',
+    reopens: '任务会重新开放，家长手机上没来得及交的作业会自动补交。',
+    byDays: '延长 {{count}} 天',
+    field: '新的截止时间',
+    confirm: '确定延长',
+    done: '已延长到 {{time}}',
+  },
+  withdraw: {
+    action: '撤回任务',
+    question: '撤回“{{title}}”？',
+    message: '{{className}}的家长将看不到这个任务，撤回后不能恢复。',
+    confirm: '撤回',
+    done: '任务已撤回',
+  },
+};

@@ -1,0 +1,112 @@
+import { DAY_MS } from '../durations';
+import type { Flower, Report, Student, Task } from '../entities';
+import { listActiveStudents } from '../roster';
+import { getTaskStatus } from '../taskSchedule';
+import type { EpochMs } from '../time';
+import { computePercent, groupBy } from './aggregates';
+import {
+  computeAverageResult,
+  listTrends,
+  summarizeStudent,
+  type StudentStatistics,
+} from './studentStatistics';
+import { computeScoreTotals, type ScoreTotals } from './taskSummary';
+
+export const RECENT_FLOWER_DAY_COUNT = 14;
+const MIN_TERM_GAIN = 3;
+
+export interface ClassRecords {
+  /** May include removed students; they and their records are ignored. */
+  students: readonly Student[];
+  reports: readonly Report[];
+  flowers: readonly Flower[];
+}
+
+export interface ClassStatistics {
+  /** In the order of `tasks`. */
+  taskTotals: (ScoreTotals & { task: Task })[];
+  /** One entry per non-removed student, in name order. */
+  roster: StudentStatistics[];
+  completionPercent: number | null;
+  averageScore: number | null;
+}
+
+export function summarizeClass(tasks: readonly Task[], records: ClassRecords): ClassStatistics {
+  const reports = groupBy(records.reports, (report) => report.studentId);
+  const flowers = groupBy(records.flowers, (flower) => flower.studentId);
+  const roster = listActiveStudents(records.students).map((student) =>
+    summarizeStudent(student, tasks, reports.get(student.id) ?? [], flowers.get(student.id) ?? []),
+  );
+  const scoredResults = roster.flatMap((statistics) => statistics.scoredResults);
+  const resultsByTaskId = groupBy(scoredResults, (result) => result.task.id);
+  return {
+    taskTotals: tasks.map((task) => {
+      const scores = (resultsByTaskId.get(task.id) ?? []).map((result) => result.score);
+      return { task, ...computeScoreTotals(scores, roster.length) };
+    }),
+    roster,
+    completionPercent: computePercent(scoredResults.length, tasks.length * roster.length),
+    averageScore: computeAverageResult(scoredResults),
+  };
+}
+
+export interface TermImprovement {
+  student: Student;
+  earlierAverage: number;
+  laterAverage: number;
+  gain: number;
+}
+
+/** Returns the students whose later scores exceed their earlier ones, largest gain first. */
+export function listMostImproved(roster: readonly StudentStatistics[], now: EpochMs): TermImprovement[] {
+  return roster
+    .flatMap((statistics) => computeTermImprovement(statistics, now) ?? [])
+    .filter(({ gain }) => gain >= MIN_TERM_GAIN)
+    .sort((a, b) => b.gain - a.gain);
+}
+
+/**
+ * Splits each task type's scores into equal halves, so a change in the mix of types is not read as a gain.
+ * The score of an unfinished book task is provisional and is left out.
+ */
+function computeTermImprovement(
+  { student, scoredResults }: StudentStatistics,
+  now: EpochMs,
+): TermImprovement | null {
+  const trends = listTrends(
+    scoredResults.filter(({ task }) => task.type !== 'book_reading' || getTaskStatus(task, now) === 'ended'),
+  );
+  const earlierMean = computeAverageResult(
+    trends.flatMap(({ results }) => results.slice(0, Math.floor(results.length / 2))),
+  );
+  const laterMean = computeAverageResult(
+    trends.flatMap(({ results }) => results.slice(Math.ceil(results.length / 2))),
+  );
+  if (earlierMean === null || laterMean === null) return null;
+  const earlierAverage = Math.round(earlierMean);
+  const laterAverage = Math.round(laterMean);
+  return { student, earlierAverage, laterAverage, gain: laterAverage - earlierAverage };
+}
+
+export interface LastFlower {
+  student: Student;
+  /** Null when the student has never had a flower. */
+  lastFlowerAt: EpochMs | null;
+}
+
+/** Returns the students without a flower in the last `RECENT_FLOWER_DAY_COUNT` days, longest wait first. */
+export function listWithoutRecentFlower(
+  { students, flowers }: Pick<ClassRecords, 'students' | 'flowers'>,
+  now: EpochMs,
+): LastFlower[] {
+  const flowersByStudentId = groupBy(flowers, (flower) => flower.studentId);
+  return listActiveStudents(students)
+    .map((student) => {
+      const times = flowersByStudentId.get(student.id)?.map((flower) => flower.createdAt);
+      return { student, lastFlowerAt: times ? Math.max(...times) : null };
+    })
+    .filter(
+      ({ lastFlowerAt }) => lastFlowerAt === null || now - lastFlowerAt > RECENT_FLOWER_DAY_COUNT * DAY_MS,
+    )
+    .sort((a, b) => (a.lastFlowerAt ?? 0) - (b.lastFlowerAt ?? 0));
+}

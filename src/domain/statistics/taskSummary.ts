@@ -1,0 +1,115 @@
+import { getScoreBand, type ScoreBand } from '../bands';
+import type { Flower, ReadingLog, Report, Student, Submission, TaskProgress } from '../entities';
+import { findCountedReport } from '../reports';
+import { listActiveStudents } from '../roster';
+import { computeAverage, computePercent, groupBy } from './aggregates';
+import {
+  isScoredWork,
+  isSubmittedWork,
+  type ScoredWork,
+  type StudentWork,
+  type SubmittedWork,
+} from './studentWork';
+
+export const TOP_SCORER_COUNT = 3;
+
+/** The per-student documents of one task. */
+export interface WorkRecords {
+  submissions: readonly Submission[];
+  reports: readonly Report[];
+  flowers: readonly Flower[];
+  progress: readonly TaskProgress[];
+  readingLogs: readonly ReadingLog[];
+}
+
+export interface ScoreTotals {
+  /** Scored students ÷ non-removed students. Null for a class without students. */
+  completionPercent: number | null;
+  /** Null when nothing is scored. */
+  averageScore: number | null;
+  bandCounts: Record<ScoreBand, number>;
+}
+
+/** The source of every figure and list shown for a task. Lists are in name order, except `topScorers`. */
+export interface TaskSummary extends ScoreTotals {
+  /** One entry per non-removed student. */
+  roster: StudentWork[];
+  submitted: SubmittedWork[];
+  notSubmitted: StudentWork[];
+  scored: ScoredWork[];
+  /** Highest score first; the earlier submission wins a tie. */
+  topScorers: ScoredWork[];
+}
+
+/** `students` may include removed students; they and their records are ignored. */
+export function summarizeTask(students: readonly Student[], records: WorkRecords): TaskSummary {
+  const roster = collectStudentWork(listActiveStudents(students), records);
+  const submitted = roster.filter(isSubmittedWork);
+  const scored = submitted.filter(isScoredWork);
+  const scores = scored.map((work) => work.countedReport.finalScore);
+  return {
+    roster,
+    submitted,
+    notSubmitted: roster.filter((work) => !isSubmittedWork(work)),
+    scored,
+    topScorers: [...scored].sort(compareByRank).slice(0, TOP_SCORER_COUNT),
+    ...computeScoreTotals(scores, roster.length),
+  };
+}
+
+export function computeScoreTotals(scores: readonly number[], studentCount: number): ScoreTotals {
+  const bandCounts = { excellent: 0, good: 0, pass: 0, needsHelp: 0 };
+  for (const score of scores) bandCounts[getScoreBand(score)] += 1;
+  return {
+    completionPercent: computePercent(scores.length, studentCount),
+    averageScore: computeAverage(scores),
+    bandCounts,
+  };
+}
+
+/** Returns the "submitted/total" of a task row from `TaskStats`, without reading the task's submissions. */
+export function countSubmitted(students: readonly Student[], submittedStudentIds: readonly string[]) {
+  const submittedIds = new Set(submittedStudentIds);
+  const activeStudents = students.filter((student) => !student.removed);
+  return {
+    submittedCount: activeStudents.filter((student) => submittedIds.has(student.id)).length,
+    studentCount: activeStudents.length,
+  };
+}
+
+export function listExcellentWithoutFlower(summary: TaskSummary): ScoredWork[] {
+  return summary.scored.filter(
+    (work) => work.flower === null && getScoreBand(work.countedReport.finalScore) === 'excellent',
+  );
+}
+
+function collectStudentWork(students: readonly Student[], records: WorkRecords): StudentWork[] {
+  const submissions = groupBy(records.submissions, (submission) => submission.studentId);
+  const reports = new Map(records.reports.map((report) => [report.submissionId, report]));
+  const flowers = indexByStudentId(records.flowers);
+  const progress = indexByStudentId(records.progress);
+  const readingLogs = indexByStudentId(records.readingLogs);
+
+  return students.map((student) => {
+    const attempts = (submissions.get(student.id) ?? [])
+      .sort((a, b) => a.attempt - b.attempt)
+      .map((submission) => ({ submission, report: reports.get(submission.id) ?? null }));
+    return {
+      student,
+      attempts,
+      latestAttempt: attempts.at(-1) ?? null,
+      countedReport: findCountedReport(attempts.flatMap(({ report }) => report ?? [])),
+      flower: flowers.get(student.id) ?? null,
+      progress: progress.get(student.id) ?? null,
+      readingLog: readingLogs.get(student.id) ?? null,
+    };
+  });
+}
+
+function indexByStudentId<Item extends { studentId: string }>(items: readonly Item[]): Map<string, Item> {
+  return new Map(items.map((item) => [item.studentId, item]));
+}
+
+function compareByRank({ countedReport: a }: ScoredWork, { countedReport: b }: ScoredWork): number {
+  return b.finalScore - a.finalScore || a.submittedAt - b.submittedAt;
+}
