@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, shadows, space } from '../../theme/tokens';
+import { Button, type ButtonProps } from './Button';
+
+export function Fab(props: Pick<ButtonProps, 'icon' | 'label' | 'onPress' | 'disabled'>) {
+  return (
+    <View style={styles.container}>
+      <Button {...props} style={styles.button} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    right: space.gutter,
+    bottom: space.gutter,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+    boxShadow: shadows.raised,
+  },
+  button: { minHeight: 56, paddingHorizontal: space.gutter, borderRadius: radii.pill },
+});
