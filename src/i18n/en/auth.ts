@@ -1,4 +1,54 @@
 import type { Translation } from '../translation';
 import type { auth as source } from '../zh/auth';
 
-export const auth: Translation<typeof source> = {};
+export const auth: Translation<typeof source> = {
+  signIn: {
+    phone: 'Mobile number',
+    phonePlaceholder: '11 digits',
+    requestCode: 'Get code',
+    code: 'SMS code',
+    codePlaceholder: '6 digits',
+    codeHint: 'The code works for 5 minutes.',
+    submit: 'Sign in',
+    resend: 'Resend code',
+    resendCountdown: 'Resend in {{seconds}} s',
+    newAccount: 'For teachers and parents. Your first sign-in creates your account.',
+    inviteWaiting: 'Invite {{code}} is waiting. Sign in to join the class.',
+  },
+  role: {
+    title: 'Welcome to Inksprout',
+    subtitle: 'Choose your role. You can go back if you tap the wrong one.',
+    teacher: 'I am a teacher',
+    teacherDescription: 'Create classes, set tasks, follow progress',
+    parent: 'I am a parent',
+    parentDescription: 'Join a class with an invite code',
+    signedInAs: 'Signed in as {{phone}}',
+  },
+  profile: {
+    createTitle: 'Teacher profile',
+    editTitle: 'Edit profile',
+    aboutYou: 'About you',
+    realName: 'Real name',
+    realNameHint: 'Parents see it when they join your class.',
+    gender: 'Gender (optional)',
+    genders: { female: 'Female', male: 'Male', unspecified: 'Not set' },
+    gradeTaught: 'Grade taught',
+    gradeRequired: 'Choose the grade you teach.',
+  },
+  school: {
+    title: 'Your school',
+    province: 'Province',
+    city: 'City',
+    choose: 'Choose school',
+    regionFirst: 'Pick the province and city first',
+    searchOrAdd: 'Search or add',
+    required: 'Choose your school.',
+    sheetTitle: 'Schools in {{city}}',
+    search: 'School name',
+    searchHint: 'Not listed? Type its full name to add it.',
+    emptyCity: 'No school is listed here yet. Type its full name to add yours.',
+    moreResults: '{{count}} more. Keep typing to narrow the list.',
+    add: 'Add “{{name}}”',
+    addDescription: 'Check the full name: other teachers in {{city}} will find it too.',
+  },
+};

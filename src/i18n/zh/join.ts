@@ -1,1 +1,27 @@
-export const join = {};
+export const join = {
+  title: '加入班级',
+  codeTitle: '输入老师发来的邀请码',
+  code: '邀请码',
+  codePlaceholder: '6 位字母或数字',
+  codeHint: '也可以把家长群里的整条邀请消息粘贴进来',
+  paste: '粘贴',
+  pasteFailed: '没有读到剪贴板，请长按输入框粘贴',
+  findClass: '查找班级',
+  teacher: '语文老师：{{name}}',
+  otherCode: '不是这个班？换个邀请码',
+  childName: '孩子的姓名',
+  childNameHint: '请填真实姓名，方便老师核对',
+  consent: '我是孩子的监护人，同意墨芽保存孩子的姓名、录音、照片和练习记录，供本班老师查看',
+  consentRequired: '请先勾选监护人同意',
+  readNotice: '阅读隐私说明',
+  submit: '加入班级',
+  joined: '{{name}}已加入{{className}}',
+  alreadyJoined: '{{names}}已经在这个班级里了',
+  alreadyJoinedHint: '不用重复加入。如果还有孩子在这个班，请在下面填写姓名。',
+  openTasks: '去看任务',
+  teacherAccount: {
+    title: '加入班级需要家长的手机号',
+    message: '现在登录的是老师账号。如果要为自己的孩子加入班级，请换一位家长的手机号登录。',
+    switchAccount: '换个手机号登录',
+  },
+};

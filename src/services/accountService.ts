@@ -1,0 +1,24 @@
+import type { CallRequest } from '../domain/calls';
+import { callFunction } from '../firebase/calls';
+import { signOut } from './signOutService';
+import { clearAccountWork, clearStudentWork } from './workService';
+
+export function addSchool(school: CallRequest<'addSchool'>) {
+  return callFunction('addSchool', school);
+}
+
+export function saveTeacherProfile(profile: CallRequest<'saveTeacherProfile'>) {
+  return callFunction('saveTeacherProfile', profile);
+}
+
+/** Deletes the student on the server, then the student's drafts and queued work on this device. */
+export async function withdrawChild(userId: string, studentId: string): Promise<void> {
+  await callFunction('withdrawChild', { studentId });
+  await clearStudentWork(userId, studentId);
+}
+
+/** Deletes the account on the server, then its drafts and queued work on this device, and signs out. */
+export async function deleteAccount(userId: string): Promise<void> {
+  await callFunction('deleteAccount', {});
+  await Promise.all([clearAccountWork(userId), signOut()]);
+}
