@@ -16,10 +16,11 @@ export const classRequests = {
     number: createIntegerField(LIMITS.classNumber),
     color: z.enum(CLASS_COLORS),
   }),
+  /** An omitted field is left unchanged. The client SDK sends `undefined` as null. */
   updateClass: z.strictObject({
     classId: idField,
-    inviteActive: z.boolean().optional(),
-    expectedNames: z.array(childNameField).max(LIMITS.maxStudentsPerClass).optional(),
+    inviteActive: z.boolean().nullish(),
+    expectedNames: z.array(childNameField).max(LIMITS.maxStudentsPerClass).nullish(),
   }),
   resetInviteCode: z.strictObject({ requestId: idField, classId: idField }),
   deleteClass: z.strictObject({ classId: idField }),

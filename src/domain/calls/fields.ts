@@ -4,8 +4,8 @@ import { AppError } from '../errors';
 import type { Parser } from '../input/parseResult';
 import type { Range } from '../limits';
 
-/** A document id, media key or request id. */
-export const idField = z.string().regex(/^[\w-]{1,128}$/);
+/** A document id, media key or request id. Firestore reserves ids that start and end with `__`. */
+export const idField = z.string().regex(/^(?!__)[\w-]{1,128}$/);
 
 export const timeField = z.int().nonnegative();
 

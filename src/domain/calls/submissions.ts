@@ -17,7 +17,11 @@ export const submissionRequests = {
     taskId: idField,
     taskRevision: z.int().positive(),
     studentId: idField,
-    mediaKeys: z.array(idField).min(1).max(LIMITS.maxPhotoCount),
+    mediaKeys: z
+      .array(idField)
+      .min(1)
+      .max(LIMITS.maxPhotoCount)
+      .refine((keys) => new Set(keys).size === keys.length),
   }),
   saveReadingLog: z.strictObject({
     taskId: idField,

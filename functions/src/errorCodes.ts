@@ -1,0 +1,4 @@
+/** Tests the `code` of an error from Node, gRPC or the Admin SDK. */
+export function hasErrorCode(error: unknown, code: string | number): boolean {
+  return typeof error === 'object' && error !== null && 'code' in error && error.code === code;
+}
