@@ -1,3 +1,4 @@
+import { useEventListener } from 'expo';
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus, type AudioPlayer } from 'expo-audio';
 import { useCallback, useEffect, useState } from 'react';
 
@@ -48,7 +49,13 @@ export function usePlayer(uri: string | null, options: PlayerOptions = {}): Play
   const status = latestStatus.id === player.id ? latestStatus : player.currentStatus;
   const [rate, setRate] = useState(1);
   const [spanEndMs, setSpanEndMs] = useState<number | null>(null);
+  const [failedPlayerId, setFailedPlayerId] = useState<string | null>(null);
   const durationMs = status.duration > 0 ? status.duration * SECOND_MS : (options.durationMs ?? 0);
+
+  // Only one status event carries an error; the next one resets it to null.
+  useEventListener(player, 'playbackStatusUpdate', ({ error }) => {
+    if (error) setFailedPlayerId(player.id);
+  });
 
   useEffect(() => {
     mountedPlayers.add(player);
@@ -95,8 +102,9 @@ export function usePlayer(uri: string | null, options: PlayerOptions = {}): Play
 
   return {
     isPlaying: status.playing,
-    isLoaded: uri !== null && status.isLoaded,
-    hasFailed: uri !== null && Boolean(status.error),
+    // Android clears `isLoaded` while it buffers after a seek, but keeps the duration.
+    isLoaded: uri !== null && (status.isLoaded || status.duration > 0),
+    hasFailed: uri !== null && failedPlayerId === player.id,
     positionMs: status.currentTime * SECOND_MS,
     durationMs,
     rate,

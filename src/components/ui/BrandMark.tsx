@@ -27,13 +27,13 @@ export function BrandMark({ size = 80, halo = false }: BrandMarkProps) {
     >
       <Svg width={size} height={size} viewBox="0 0 100 100">
         <Path d={brandMarkPaths.drop} fill={inkColor} />
-        <G fill="none" strokeWidth={BRAND_MARK_STROKE_WIDTH} strokeLinecap="round">
-          <Path d={brandMarkPaths.stem} stroke={inkColor} />
-          <Path d={brandMarkPaths.glint} stroke={halo ? colors.primary : colors.onPrimary} />
-        </G>
         <G fill={halo ? colors.leaf : colors.primary}>
           <Path d={brandMarkPaths.leftLeaf} />
           <Path d={brandMarkPaths.rightLeaf} />
+        </G>
+        <G fill="none" strokeWidth={BRAND_MARK_STROKE_WIDTH} strokeLinecap="round">
+          <Path d={brandMarkPaths.stem} stroke={inkColor} />
+          <Path d={brandMarkPaths.glint} stroke={halo ? colors.primary : colors.onPrimary} />
         </G>
       </Svg>
     </View>
