@@ -39,6 +39,7 @@ export const ERROR_CODES = [
   'target-character-count',
   'chapter-range',
   'key-term-count',
+  'key-term-length',
   'number-range',
   'class-required',
   'deadline-too-soon',

@@ -11,10 +11,13 @@ export function getTaskEndTime(schedule: TaskSchedule): EpochMs {
   return Math.min(schedule.deadline, schedule.endedAt ?? Infinity);
 }
 
-export function getTaskStatus(schedule: TaskSchedule, now: EpochMs): TaskStatus {
-  // `endedAt` is checked for presence, not against `now`, because a phone's clock may be behind the server's.
+/**
+ * Derives the status at `now`. A phone's clock may be behind the server's, so a task that was ended early,
+ * or that started when it was published, is not compared with `now` for that step.
+ */
+export function getTaskStatus(schedule: TaskSchedule & { createdAt?: EpochMs }, now: EpochMs): TaskStatus {
   if (schedule.endedAt !== null || now >= schedule.deadline) return 'ended';
-  return now < schedule.startsAt ? 'scheduled' : 'active';
+  return Math.max(now, schedule.createdAt ?? now) < schedule.startsAt ? 'scheduled' : 'active';
 }
 
 /** Returns why `deadline` is refused, or null. A `startsAt` in the past counts as `now`. */

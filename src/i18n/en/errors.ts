@@ -36,6 +36,7 @@ export const errors: Record<ErrorCode, string> = {
   'chapter-range': 'The last chapter cannot come before the first.',
   'key-term-count':
     'Give {{min}} to {{max}} key terms (people, places, events) so that a retelling can be judged.',
+  'key-term-length': 'Each key term has {{min}} to {{max}} characters. Separate terms with commas or spaces.',
   'number-range': 'Enter a whole number from {{min}} to {{max}}.',
   'class-required': 'Choose at least one class.',
   'deadline-too-soon': 'The deadline must be more than 10 minutes after the start.',

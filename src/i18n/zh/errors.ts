@@ -34,6 +34,7 @@ export const errors: Record<ErrorCode, string> = {
   'target-character-count': '请填写 {{min}}–{{max}} 个不同的汉字',
   'chapter-range': '结束章节不能早于开始章节',
   'key-term-count': '请填写 {{min}}–{{max}} 个关键词（人物、地点、事件），AI 才能判断复述是否切题',
+  'key-term-length': '每个关键词须为 {{min}}–{{max}} 个字，词与词之间用顿号或空格隔开',
   'number-range': '请输入 {{min}}–{{max}} 之间的整数',
   'class-required': '请至少选择一个班级',
   'deadline-too-soon': '截止时间必须比开始时间晚 10 分钟以上',

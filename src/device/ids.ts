@@ -1,0 +1,1 @@
+export { randomUUID as createRequestId } from 'expo-crypto';
