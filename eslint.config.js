@@ -52,6 +52,7 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/ban-ts-comment': 'error',
+      '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'with-single-extends' }],
     },
   },
   {
@@ -66,6 +67,11 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    // Unit tests sit beside their source and share the builders and stand-ins in test/ and dev/.
+    files: ['**/*.test.{ts,tsx}'],
+    rules: { 'import/no-restricted-paths': 'off' },
   },
   {
     files: ['**/*.config.js'],

@@ -57,3 +57,10 @@ export type RootStackParams = {
 };
 
 export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<RootStackParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    /** Types `useNavigation()` throughout the app. */
+    interface RootParamList extends RootStackParams {}
+  }
+}

@@ -10,6 +10,7 @@ import { me } from './me';
 import { publish } from './publish';
 import { reports } from './reports';
 import { statistics } from './statistics';
+import { tabs } from './tabs';
 import { tasks } from './tasks';
 import { time } from './time';
 import { work } from './work';
@@ -27,6 +28,7 @@ export const zh = {
   publish,
   reports,
   statistics,
+  tabs,
   tasks,
   time,
   work,

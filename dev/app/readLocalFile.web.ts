@@ -1,0 +1,3 @@
+export async function readLocalFile(localUri: string): Promise<ArrayBuffer> {
+  return (await fetch(localUri)).arrayBuffer();
+}

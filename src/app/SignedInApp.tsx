@@ -1,0 +1,52 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { FlowerCelebration } from '../components/reports/FlowerCelebration';
+import { ErrorState } from '../components/ui/ErrorState';
+import { Screen } from '../components/ui/Screen';
+import { AccountContext } from '../hooks/useAccount';
+import { useFamilyBackgroundWork } from '../hooks/useFamilyBackgroundWork';
+import { useLiveDocument } from '../hooks/useLive';
+import { getLiveData } from '../services/live';
+import { startReconnecting } from '../services/liveStores';
+import { clearDataOnSessionEnd, signOut } from '../services/signOutService';
+import { LaunchScreen } from './LaunchScreen';
+import { RootNavigator } from './navigation/RootNavigator';
+
+function FamilyOverlay() {
+  useFamilyBackgroundWork();
+  return <FlowerCelebration />;
+}
+
+export default function SignedInApp({ userId }: { userId: string }) {
+  const { t } = useTranslation();
+  const account = useLiveDocument('users', userId);
+  const user = getLiveData(account);
+  const isAccountDeleted =
+    user === null || (account.status === 'failed' && account.error.code === 'forbidden');
+
+  useEffect(() => startReconnecting(), []);
+  useEffect(() => clearDataOnSessionEnd(userId), [userId]);
+  useEffect(() => {
+    if (isAccountDeleted) void signOut();
+  }, [isAccountDeleted]);
+
+  if (account.status === 'failed' && !isAccountDeleted) {
+    return (
+      <Screen variant="tab" title={t('common.appName')}>
+        <ErrorState error={account.error} onRetry={account.retry} />
+      </Screen>
+    );
+  }
+  if (!user) return <LaunchScreen />;
+
+  return (
+    <AccountContext value={user}>
+      <GestureHandlerRootView>
+        <RootNavigator role={user.role} />
+        {user.role === 'parent' && <FamilyOverlay />}
+      </GestureHandlerRootView>
+    </AccountContext>
+  );
+}

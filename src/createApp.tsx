@@ -1,0 +1,46 @@
+import type { ComponentType, ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { SessionGate } from './app/SessionGate';
+import { RecoveryScreen } from './components/ui/RecoveryScreen';
+import { UiProvider } from './components/ui/UiProvider';
+import { startNetworkMonitor } from './device/network';
+import { initializeFirebase, type FirebaseSettings } from './firebase/app';
+import { initializeI18n } from './i18n';
+import { setAppConfig, type AppConfig } from './services/appConfig';
+import { getDeviceLanguage, restoreLanguage } from './services/languageService';
+import { startLinkMonitor } from './services/linkService';
+import { startSessionMonitor } from './services/sessionService';
+
+export interface AppOptions extends AppConfig {
+  firebase: FirebaseSettings;
+  /** Rendered above every screen. */
+  overlay?: ReactNode;
+}
+
+/** Connects the app to the given backend and ports, and returns its root component. Call it once. */
+export function createApp({ firebase, overlay, ...config }: AppOptions): ComponentType {
+  setAppConfig(config);
+  initializeFirebase(firebase);
+  initializeI18n(getDeviceLanguage());
+  startNetworkMonitor();
+  startSessionMonitor();
+  void restoreLanguage();
+  void startLinkMonitor();
+
+  return function App() {
+    return (
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <UiProvider>
+          <ErrorBoundary
+            fallbackRender={({ resetErrorBoundary }) => <RecoveryScreen onRetry={resetErrorBoundary} />}
+          >
+            <SessionGate />
+          </ErrorBoundary>
+          {overlay}
+        </UiProvider>
+      </SafeAreaProvider>
+    );
+  };
+}
