@@ -11,7 +11,7 @@ import {
 } from 'expo-audio';
 import { AppState } from 'react-native';
 
-import { SILENCE_DB, type TakeMeasurements } from '../domain/takes';
+import { SILENCE_DB, type Take } from '../domain/takes';
 
 export type MicrophonePermission = `${PermissionStatus}`;
 
@@ -22,9 +22,7 @@ export interface MeterReading {
   levelDb: number;
 }
 
-export interface RecordingResult extends TakeMeasurements {
-  /** A temporary file. */
-  uri: string;
+export interface RecordingResult extends Take {
   stopReason: StopReason;
 }
 

@@ -8,7 +8,10 @@ const AUDIBLE_DB = -50;
 const LOUD_DB = -10;
 const MIN_TAKE_DURATION_MS = SECOND_MS;
 
-export interface TakeMeasurements {
+/** One finished recording. */
+export interface Take {
+  /** A temporary file. */
+  uri: string;
   durationMs: number;
   /** The highest metered level of the take, in dBFS. */
   peakDb: number;
@@ -17,7 +20,7 @@ export interface TakeMeasurements {
 export type TakeDefect = 'too-short' | 'silent';
 
 /** Returns why a take is not worth an attempt, or null. */
-export function findTakeDefect({ durationMs, peakDb }: TakeMeasurements): TakeDefect | null {
+export function findTakeDefect({ durationMs, peakDb }: Omit<Take, 'uri'>): TakeDefect | null {
   if (durationMs < MIN_TAKE_DURATION_MS) return 'too-short';
   return peakDb < AUDIBLE_DB ? 'silent' : null;
 }

@@ -14,18 +14,20 @@ export type WorkStatus =
 export interface LocalWork {
   state: 'draft' | 'queued' | 'refused';
   refusalCode: ErrorCode | null;
-  taskRevision: number;
+  /** Absent for a daily log. */
+  taskRevision?: number;
 }
 
-/** `currentRevision` is undefined when the task cannot be read. */
+/** Omit `currentRevision` when the task cannot be read. */
 export function getLocalWorkStatus(
   work: LocalWork,
   isSending: boolean,
-  currentRevision = work.taskRevision,
+  currentRevision = 0,
 ): LocalWorkStatus {
   if (work.state === 'refused') return { kind: 'refused', code: work.refusalCode ?? 'unknown' };
   if (work.state === 'queued') return { kind: isSending ? 'uploading' : 'saved' };
-  return work.taskRevision < currentRevision ? { kind: 'refused', code: 'task-revised' } : { kind: 'draft' };
+  const isOutdated = work.taskRevision !== undefined && work.taskRevision < currentRevision;
+  return isOutdated ? { kind: 'refused', code: 'task-revised' } : { kind: 'draft' };
 }
 
 /** `attemptCount` exceeds `latest.attempt` between the server's acknowledgement and its snapshot. */

@@ -29,3 +29,7 @@ export function useSelectedChild(): Student | null {
   const firstChild = getLiveData(useChildren())?.[0];
   return useChildFilter() ?? firstChild ?? null;
 }
+
+export function useHasSeveralChildren(): boolean {
+  return (getLiveData(useChildren())?.length ?? 0) > 1;
+}

@@ -1,7 +1,9 @@
 import { useMemo } from 'react';
 
+import { getLocalWorkStatus, type LocalWorkStatus } from '../domain/workStatus';
 import type { WorkRecord } from '../services/queue/schema';
 import { recordStore } from '../services/queue/storage';
+import { syncStatusStore } from '../services/queue/sync';
 import { useAccount } from './useAccount';
 import { useStore } from './useStore';
 
@@ -15,4 +17,8 @@ export function useLocalRecords(): WorkRecord[] {
 /** Counts the queued and refused submissions and logs of the signed-in account. */
 export function useUnsentWorkCount(): number {
   return useLocalRecords().filter((record) => record.state !== 'draft').length;
+}
+
+export function useRecordStatus(record: WorkRecord): LocalWorkStatus {
+  return getLocalWorkStatus(record, useStore(syncStatusStore).sendingId === record.id);
 }

@@ -1,7 +1,8 @@
-import { storeFile } from '../device/files';
+import { describeFile, storeFile } from '../device/files';
 import { createRequestId } from '../device/ids';
 import { isOnline } from '../device/network';
 import { belongsToAssignment, getWorkOwnership, type Assignment } from '../domain/assignments';
+import { findTakeDefect, type Take, type TakeDefect } from '../domain/takes';
 import { reportTake } from './progressService';
 import { RECORD_VERSION, type LogRecord, type SubmissionRecord, type WorkRecord } from './queue/schema';
 import { deleteRecords, updateExistingRecord, updateRecord } from './queue/storage';
@@ -45,11 +46,16 @@ function editDraft(
   );
 }
 
-/** Replaces the draft's recording with the temporary file at `takeUri`. */
-export async function saveTake(assignment: Assignment, takeUri: string, durationMs: number): Promise<void> {
-  const fileName = await storeFile(takeUri);
-  await editDraft(assignment, () => [fileName], durationMs);
+/** Replaces the draft's recording with `take`. If `take` has a defect, returns it and saves nothing. */
+export async function saveTake(assignment: Assignment, take: Take): Promise<TakeDefect | null> {
+  const defect = findTakeDefect(take);
+  if (defect) return defect;
+  // Android can report a successful recording and leave an empty file, for which this throws.
+  await describeFile(take.uri);
+  const fileName = await storeFile(take.uri);
+  await editDraft(assignment, () => [fileName], take.durationMs);
   reportTake(getWorkOwnership(assignment));
+  return null;
 }
 
 export async function addPhoto(assignment: Assignment, photoUri: string): Promise<void> {

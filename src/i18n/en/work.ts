@@ -5,11 +5,10 @@ export const work: Translation<typeof source> = {
   notificationChannel: 'Tasks and reminders',
   children: {
     label: 'Choose a child',
+    all: 'For all your children',
   },
   list: {
     title: 'My tasks',
-    todoCount: '{{count}} tasks to do',
-    todoCount_one: '1 task to do',
     allDone: 'All done',
     allDoneMessage: 'New tasks from the teacher will appear here.',
     emptyTitle: 'No tasks yet',
@@ -113,12 +112,11 @@ export const work: Translation<typeof source> = {
     browserSteps: 'Click the icon to the left of the address, choose Allow under Site settings, then retry.',
   },
   book: {
-    logTab: 'Daily log',
-    retellTab: 'Retelling',
+    parts: { log: 'Daily log', retelling: 'Retelling' },
     chapter: 'Chapter {{from}}',
     chapterRange: 'Chapters {{from}}–{{to}}',
     dailyTarget: '{{count}} min a day',
-    logTitle: 'How long did you read?',
+    logTitle: 'Reading for {{date}}',
     date: 'Day to log',
     minutes: 'Minutes read',
     minuteShortcuts: 'Common durations',
@@ -128,10 +126,6 @@ export const work: Translation<typeof source> = {
     saveLog: 'Log {{date}}',
     updateLog: 'Update {{date}}',
     logSaved: 'Saved the log for {{date}}',
-    unsavedTitle: 'Your note is not saved',
-    unsavedMessage: 'If you leave now, the note you typed will be lost.',
-    leave: 'Leave without saving',
-    calendarTitle: 'Calendar',
     daysMet: '{{metDayCount}} of {{taskDayCount}} days met',
     days: {
       met: 'Met',

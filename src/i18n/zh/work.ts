@@ -2,10 +2,10 @@ export const work = {
   notificationChannel: '任务和提醒',
   children: {
     label: '选择孩子',
+    all: '所有孩子的任务',
   },
   list: {
     title: '我的任务',
-    todoCount: '还有 {{count}} 项任务',
     allDone: '任务都做完啦',
     allDoneMessage: '老师布置新任务时，会出现在这里。',
     emptyTitle: '还没有任务',
@@ -106,12 +106,11 @@ export const work = {
     browserSteps: '点地址栏左边的图标，在“网站设置”里选“允许”，再回来重试。',
   },
   book: {
-    logTab: '每日打卡',
-    retellTab: '复述',
+    parts: { log: '每日打卡', retelling: '复述' },
     chapter: '第 {{from}} 章',
     chapterRange: '第 {{from}}–{{to}} 章',
     dailyTarget: '每天 {{count}} 分钟',
-    logTitle: '读了多久？',
+    logTitle: '{{date}}读了多久？',
     date: '打卡日期',
     minutes: '阅读时长',
     minuteShortcuts: '常用时长',
@@ -121,10 +120,6 @@ export const work = {
     saveLog: '为{{date}}打卡',
     updateLog: '修改{{date}}的打卡',
     logSaved: '{{date}}的打卡已保存',
-    unsavedTitle: '笔记还没保存',
-    unsavedMessage: '现在离开，刚写的笔记就没有了。',
-    leave: '不保存，离开',
-    calendarTitle: '阅读日历',
     daysMet: '达标 {{metDayCount}}/{{taskDayCount}} 天',
     days: {
       met: '达标',

@@ -1,0 +1,3 @@
+export function TaskDoScreen() {
+  return null;
+}

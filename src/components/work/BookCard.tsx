@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { BookTask } from '../../domain/entities';
+import { BottomSheet } from '../ui/BottomSheet';
+import { ListRow } from '../ui/ListRow';
+import { TaskTypeIcon } from '../ui/TaskTypeIcon';
+import { formatBookScope } from './taskLabels';
+
+/** The book and its assigned range. It opens the chapter titles when the task has any. */
+export function BookCard({ task }: { task: BookTask }) {
+  const { t } = useTranslation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const chapters = task.chapters.filter((chapter) => chapter.title !== '');
+  return (
+    <>
+      <ListRow
+        title={`《${task.bookTitle}》`}
+        subtitle={formatBookScope(task)}
+        leading={<TaskTypeIcon type={task.type} />}
+        onPress={chapters.length > 0 ? () => setIsSheetVisible(true) : undefined}
+      />
+      <BottomSheet
+        visible={isSheetVisible}
+        title={t('work.book.chaptersTitle')}
+        onClose={() => setIsSheetVisible(false)}
+      >
+        {chapters.map(({ no, title }) => (
+          <ListRow key={no} flat title={title} subtitle={t('work.book.chapter', { from: no })} />
+        ))}
+      </BottomSheet>
+    </>
+  );
+}
