@@ -30,14 +30,14 @@ export function getLocalWorkStatus(
   return isOutdated ? { kind: 'refused', code: 'task-revised' } : { kind: 'draft' };
 }
 
-/** `attemptCount` exceeds `latest.attempt` between the server's acknowledgement and its snapshot. */
+/** `latest` is the last attempt. It is undefined between the server's acknowledgement and its snapshot. */
 export function getServerWorkStatus(
-  latest: Pick<Submission, 'attempt' | 'state' | 'needsTeacher'> | undefined,
+  latest: Pick<Submission, 'state' | 'needsTeacher'> | undefined,
   attemptCount: number,
   isTaskEnded: boolean,
 ): WorkStatus {
   if (attemptCount === 0) return { kind: isTaskEnded ? 'missed' : 'todo' };
-  if (latest?.attempt !== attemptCount) return { kind: 'scoring' };
+  if (!latest) return { kind: 'scoring' };
   if (latest.state === 'failed') return { kind: latest.needsTeacher ? 'needsTeacher' : 'delayed' };
   return { kind: latest.state };
 }
