@@ -2,6 +2,9 @@ import type { ClassDraft } from '../domain/classes';
 import { CONSENT_VERSION } from '../domain/entities';
 import { createRequestId } from '../device/ids';
 import { callFunction } from '../firebase/calls';
+import { clearStoredInvite } from './linkService';
+import { registerForPush } from './pushService';
+import { selectChild } from './selectedChild';
 
 /** Safe to retry: the server returns the existing class for the same grade, number and school year. */
 export function createClass(draft: ClassDraft) {
@@ -28,9 +31,16 @@ export function previewInvite(code: string) {
   return callFunction('previewInvite', { code });
 }
 
-/** Call it only after the guardian has consented: the server records the consent. */
-export function joinClass(code: string, childName: string) {
-  return callFunction('joinClass', { code, childName, consentVersion: CONSENT_VERSION });
+/**
+ * Joins the class, selects the child and asks for the notification permission.
+ * Call it only after the guardian has consented, because the server records the consent.
+ */
+export async function joinClass(code: string, childName: string) {
+  const response = await callFunction('joinClass', { code, childName, consentVersion: CONSENT_VERSION });
+  clearStoredInvite();
+  selectChild(response.studentId);
+  void registerForPush();
+  return response;
 }
 
 export function renameStudent(studentId: string, name: string) {

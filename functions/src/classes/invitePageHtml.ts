@@ -36,9 +36,11 @@ copyButton.addEventListener('click', () => {
 });
 `;
 
-const MARK = `<svg viewBox="0 0 64 64" aria-hidden="true" fill="#fff">
-<path d="M32 30c7 8 12 13 12 19a12 12 0 0 1-24 0c0-6 5-11 12-19Z"/>
-<path d="M30.5 34V22h3v12ZM32 24C32 12 39 5 52 5c0 12-7 19-20 19ZM32 27c-11 0-17-6-17-16 11 0 17 6 17 16Z"/></svg>`;
+const MARK = `<svg viewBox="0 0 100 100" aria-hidden="true" fill="none" stroke-width="4" stroke-linecap="round">
+<path fill="#fff" d="M52 43C52 53 71 60 71 75C71 86.5 61.6 95 50 95C38.4 95 29 86.5 29 75C29 60 48 53 48 43Z"/>
+<path stroke="#fff" d="M50 54V44C50 36 54 30 62 23M50 46C50 40 45 35 38 30"/>
+<path stroke="#008154" d="M37.5 75C37.5 81 41.5 85.5 47 86.7"/>
+<path fill="#6EE7B7" d="M45 36C31 40 19 32 16 17C32 14 45 21 45 36ZM54.5 31C52 15 65 3 84 5C84 23 72 35 54.5 31Z"/></svg>`;
 
 interface PageParts {
   title: string;

@@ -27,3 +27,8 @@ export function parseSmsCode(text: string): ParseResult<string> {
   const code = digitRuns.find((run) => run.length === LIMITS.smsCodeLength);
   return code ? acceptInput(code) : rejectInput('sms-code-format');
 }
+
+/** "138 **** 8000". */
+export function maskPhone(phone: string): string {
+  return `${phone.slice(0, 3)} **** ${phone.slice(-4)}`;
+}

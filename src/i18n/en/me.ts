@@ -2,9 +2,7 @@ import type { Translation } from '../translation';
 import type { me as source } from '../zh/me';
 
 export const me: Translation<typeof source> = {
-  title: 'Me',
-  parentTitle: "{{name}}'s parent",
-  roles: { teacher: 'Chinese teacher', parent: 'Parent' },
+  parentTitle: 'Parent of {{names}}',
   profile: 'Profile',
   editProfile: 'Edit profile',
   settings: 'Settings',
@@ -22,7 +20,7 @@ export const me: Translation<typeof source> = {
     empty: 'No child is in a class. Ask the teacher for an invite code to begin.',
     add: 'Add a child or class',
     manage: 'Manage {{name}} ({{className}})',
-    viewTasks: 'View tasks',
+    viewResults: 'View results',
     withdraw: 'Withdraw from class',
     withdrawTitle: 'Withdraw {{name}} from {{className}}?',
     withdrawMessage:

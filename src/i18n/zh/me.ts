@@ -1,7 +1,5 @@
 export const me = {
-  title: '我的',
-  parentTitle: '{{name}}的家长',
-  roles: { teacher: '语文老师', parent: '家长' },
+  parentTitle: '{{names}}的家长',
   profile: '教师资料',
   editProfile: '编辑资料',
   settings: '设置',
@@ -19,7 +17,7 @@ export const me = {
     empty: '还没有孩子加入班级。向老师要一个邀请码就可以开始了。',
     add: '添加孩子或班级',
     manage: '管理{{name}}（{{className}}）',
-    viewTasks: '查看任务',
+    viewResults: '查看成绩',
     withdraw: '退出班级并删除记录',
     withdrawTitle: '让{{name}}退出{{className}}？',
     withdrawMessage:
