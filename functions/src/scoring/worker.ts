@@ -1,0 +1,4 @@
+import { modelAnalyzers } from './analyzers';
+import { serveAnalyzers } from './serveAnalyzers';
+
+serveAnalyzers(modelAnalyzers);
