@@ -11,6 +11,7 @@ const END_TOLERANCE_MS = 150;
 
 export interface Player {
   isPlaying: boolean;
+  isPlayingSpan: boolean;
   isLoaded: boolean;
   hasFailed: boolean;
   positionMs: number;
@@ -102,6 +103,7 @@ export function usePlayer(uri: string | null, options: PlayerOptions = {}): Play
 
   return {
     isPlaying: status.playing,
+    isPlayingSpan: status.playing && spanEndMs !== null,
     // Android clears `isLoaded` while it buffers after a seek, but keeps the duration.
     isLoaded: uri !== null && (status.isLoaded || status.duration > 0),
     hasFailed: uri !== null && failedPlayerId === player.id,

@@ -84,6 +84,15 @@ export const classTints: Record<ClassColor, Tint & { surface: string }> = {
   lemon: { surface: '#F7E596', foreground: '#6B5200', background: '#FDF7DA' },
 };
 
+/** Marks on the characters of a reading report. */
+export const markTints = {
+  wrong: { foreground: '#B91C1C', background: '#FEE2E2' },
+  missing: { foreground: '#92400E', background: '#FEEBB5' },
+  extra: { foreground: '#3730A3', background: '#E0E7FF' },
+  pause: { foreground: colors.text, background: colors.track },
+  corrected: { foreground: '#066046', background: '#D1FAE5' },
+} as const satisfies Record<string, Tint>;
+
 /** From the lowest error rate to the highest. */
 export const heatTints = [
   { foreground: colors.text, background: '#FEF3C7' },

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { detectTextLayout, layOutText, type TextLayout } from '../../domain/textLayout';
@@ -24,6 +24,8 @@ interface ReadingTextProps {
   layout?: TextLayout;
   marks?: CharacterMarks;
   activeIndex?: number | null;
+  /** Reports the top offset of the row that holds `activeIndex` whenever that row changes. */
+  onActiveRowChange?: (offsetY: number) => void;
   onPressCharacter?: (index: number) => void;
   pressable?: 'all' | 'marked';
 }
@@ -52,6 +54,7 @@ export function ReadingText({
   layout,
   marks,
   activeIndex = null,
+  onActiveRowChange,
   onPressCharacter,
   pressable = 'all',
 }: ReadingTextProps) {
@@ -64,6 +67,15 @@ export function ReadingText({
     [text, resolvedLayout, width, size, fontScale],
   );
   const rowLimit = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
+
+  const containerRef = useRef<View>(null);
+  const activeRowRef = useRef<View>(null);
+  const activeRowIndex =
+    activeIndex === null ? -1 : rows.findIndex((cells) => cells.some((cell) => cell.index === activeIndex));
+  useEffect(() => {
+    if (activeRowIndex < 0 || !onActiveRowChange || !containerRef.current) return;
+    activeRowRef.current?.measureLayout(containerRef.current, (_left, top) => onActiveRowChange(top));
+  }, [activeRowIndex, onActiveRowChange]);
 
   // A stable handler lets memoised rows skip renders even when the caller passes a new function.
   const onPressRef = useRef(onPressCharacter);
@@ -78,7 +90,11 @@ export function ReadingText({
   }
 
   return (
-    <View onLayout={(event) => updateWidth(event.nativeEvent.layout.width)} style={styles.rows}>
+    <View
+      ref={containerRef}
+      onLayout={(event) => updateWidth(event.nativeEvent.layout.width)}
+      style={styles.rows}
+    >
       {rows.slice(0, rowLimit).map((cells, rowIndex) => (
         <TextRow
           key={rowIndex}
@@ -87,7 +103,8 @@ export function ReadingText({
           isCentered={resolvedLayout === 'poem'}
           pinyin={pinyin}
           marks={marks}
-          activeIndex={cells.some((cell) => cell.index === activeIndex) ? activeIndex : null}
+          ref={rowIndex === activeRowIndex ? activeRowRef : undefined}
+          activeIndex={rowIndex === activeRowIndex ? activeIndex : null}
           onPressCharacter={onPressCharacter && handlePress}
           pressable={pressable}
         />

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { TextCell } from '../../domain/textLayout';
@@ -17,6 +17,7 @@ interface TextRowProps {
   activeIndex: number | null;
   onPressCharacter?: (index: number) => void;
   pressable: 'all' | 'marked';
+  ref?: Ref<View>;
 }
 
 export const TextRow = memo(function TextRow({
@@ -28,6 +29,7 @@ export const TextRow = memo(function TextRow({
   activeIndex,
   onPressCharacter,
   pressable,
+  ref,
 }: TextRowProps) {
   const characters = cells.map(({ text, index, columnSpan }) => {
     if (index === null) return { text, columnSpan, reading: pinyin ? '' : undefined };
@@ -49,6 +51,7 @@ export const TextRow = memo(function TextRow({
 
   return (
     <View
+      ref={ref}
       accessible={isPhrase}
       role="group"
       aria-label={isPhrase ? phrase : undefined}

@@ -73,6 +73,20 @@ const DRAWINGS = {
       </G>
     </>
   ),
+  flowers: (
+    <>
+      <Path d="M90 96V56" />
+      <Path
+        d="M90 88C78 88 71 82 70 73C82 72 90 78 90 88ZM90 84C90 74 98 68 110 69C109 79 102 84 90 84Z"
+        fill={colors.leaf}
+      />
+      <Path d="M68 104H112L107 130H73Z" fill={apricot.surface} />
+      <Rect x={63} y={95} width={54} height={11} rx={4} fill={apricot.background} />
+      <G transform="translate(90 43)">
+        <FlowerShape />
+      </G>
+    </>
+  ),
   students: (
     <>
       <Path d="M92 128C92 96 142 96 142 128Z" fill={rose.surface} />

@@ -6,6 +6,8 @@ import { layout } from '../../theme/layout';
 import { colors } from '../../theme/tokens';
 import { getProgressAccessibility } from './progressAccessibility';
 
+const MAX_THICKNESS = 8;
+
 interface ProgressRingProps {
   /** From 0 to 1. */
   progress: number;
@@ -29,7 +31,7 @@ export function ProgressRing({
         animated={false}
         progress={progress}
         size={size}
-        thickness={Math.round(size / 11)}
+        thickness={Math.min(MAX_THICKNESS, Math.round(size / 11))}
         borderWidth={0}
         strokeCap={progress > 0 ? 'round' : 'butt'}
         color={color}

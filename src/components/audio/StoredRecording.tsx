@@ -1,0 +1,38 @@
+import { useState, type ReactNode } from 'react';
+
+import { usePlayer, type Player } from '../../device/player';
+import { useMediaUrl } from '../../hooks/useMediaUrl';
+import { getLiveData } from '../../services/live';
+import { ErrorNotice } from '../ui/ErrorNotice';
+import { PlayerControls } from './PlayerControls';
+
+interface StoredRecordingProps {
+  mediaKey: string | null;
+  durationMs?: number;
+  /** Arranges `controls` among content that follows `player`. By default only the controls are shown. */
+  children?: (player: Player, controls: ReactNode) => ReactNode;
+}
+
+/** Plays a submitted recording. */
+export function StoredRecording(props: StoredRecordingProps) {
+  // Playback usually fails because the URL has expired. Remounting requests a new one.
+  const [reloadCount, setReloadCount] = useState(0);
+  return <RecordingSession key={reloadCount} {...props} onReload={() => setReloadCount(reloadCount + 1)} />;
+}
+
+function RecordingSession({
+  mediaKey,
+  durationMs,
+  children,
+  onReload,
+}: StoredRecordingProps & { onReload: () => void }) {
+  const url = useMediaUrl(mediaKey);
+  const player = usePlayer(getLiveData(url) ?? null, { durationMs });
+  const controls =
+    url.status === 'failed' ? (
+      <ErrorNotice error={url.error} onRetry={url.retry} />
+    ) : (
+      <PlayerControls player={player} showRate onRetry={onReload} />
+    );
+  return children ? children(player, controls) : controls;
+}

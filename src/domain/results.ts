@@ -1,0 +1,70 @@
+import { TASK_TYPES, type Flower, type Report, type Submission, type TaskType } from './entities';
+import { findCountedReport, type ScoredReport } from './reports';
+import { groupBy } from './statistics/aggregates';
+import type { Attempt } from './statistics/studentWork';
+
+const MIN_TREND_LENGTH = 2;
+const MAX_TREND_LENGTH = 5;
+
+/** One child's attempts at one task, as the family sees them. It needs no task document. */
+export interface FamilyResult {
+  taskId: string;
+  /** In ascending attempt order. */
+  attempts: Attempt[];
+  latestAttempt: Attempt;
+  countedReport: ScoredReport | null;
+  hasFlower: boolean;
+}
+
+interface ChildRecords {
+  submissions: readonly Submission[];
+  reports: readonly Report[];
+  flowers: readonly Flower[];
+}
+
+/** Returns one result per task that the child submitted to, most recently submitted first. */
+export function listFamilyResults({ submissions, reports, flowers }: ChildRecords): FamilyResult[] {
+  const reportsBySubmissionId = new Map(reports.map((report) => [report.submissionId, report]));
+  const flowerTaskIds = new Set(flowers.map((flower) => flower.taskId));
+  const allAttempts = submissions
+    .map((submission) => ({ submission, report: reportsBySubmissionId.get(submission.id) ?? null }))
+    .sort((a, b) => a.submission.attempt - b.submission.attempt);
+
+  return [...groupBy(allAttempts, ({ submission }) => submission.taskId)]
+    .flatMap(([taskId, attempts]) => {
+      const latestAttempt = attempts.at(-1);
+      if (!latestAttempt) return [];
+      const countedReport = findCountedReport(attempts.flatMap(({ report }) => report ?? []));
+      return { taskId, attempts, latestAttempt, countedReport, hasFlower: flowerTaskIds.has(taskId) };
+    })
+    .sort((a, b) => b.latestAttempt.submission.submittedAt - a.latestAttempt.submission.submittedAt);
+}
+
+export function findAttempt(attempts: readonly Attempt[], attemptNumber: number): Attempt | null {
+  return attempts.find(({ submission }) => submission.attempt === attemptNumber) ?? null;
+}
+
+/** Returns the latest scored report before attempt `attemptNumber`. */
+export function findPreviousReport(attempts: readonly Attempt[], attemptNumber: number): ScoredReport | null {
+  return findCountedReport(
+    attempts.flatMap(({ report }) => (report && report.attempt < attemptNumber ? report : [])),
+  );
+}
+
+export interface ScoreTrend {
+  type: TaskType;
+  /** Oldest first. */
+  reports: ScoredReport[];
+}
+
+/** Returns the latest counted scores of each task type that has enough of them. `results` is newest first. */
+export function listScoreTrends(results: readonly FamilyResult[]): ScoreTrend[] {
+  const countedReports = results.flatMap((result) => result.countedReport ?? []);
+  return TASK_TYPES.map((type) => ({
+    type,
+    reports: countedReports
+      .filter((report) => report.type === type)
+      .slice(0, MAX_TREND_LENGTH)
+      .reverse(),
+  })).filter(({ reports }) => reports.length >= MIN_TREND_LENGTH);
+}

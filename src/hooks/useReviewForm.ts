@@ -1,0 +1,27 @@
+import { useMemo } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { reviewFormSchema, toReviewFormValues, type Review } from '../domain/review';
+import type { Attempt } from '../domain/statistics/studentWork';
+import { saveReview } from '../services/reviewService';
+import { createFormResolver } from './formResolver';
+import { useAction } from './useAction';
+
+const resolver = createFormResolver(reviewFormSchema);
+
+/** Holds the teacher's review of one attempt. A change on the server updates only the fields she has not edited. */
+export function useReviewForm({ submission, report }: Attempt) {
+  const savedValues = useMemo(() => toReviewFormValues(report), [report]);
+  const form = useForm({ resolver, values: savedValues, resetOptions: { keepDirtyValues: true } });
+  const corrections = useWatch({ control: form.control, name: 'corrections' });
+  const draftReport = useMemo(() => report && { ...report, corrections }, [report, corrections]);
+
+  const saveAction = useAction(async (review: Review) => {
+    const submittedValues = form.getValues();
+    await saveReview(submission.id, review);
+    // `keepValues` preserves anything typed while the request was pending.
+    form.reset(submittedValues, { keepValues: true, keepDirtyValues: false });
+  });
+
+  return { form, draftReport, saveAction };
+}
