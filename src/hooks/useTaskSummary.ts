@@ -5,6 +5,7 @@ import { summarizeTask, type TaskSummary } from '../domain/statistics/taskSummar
 import { queries } from '../firebase/queries';
 import { combineLive, getLiveData, mapLive, type Live } from '../services/live';
 import { useAccount } from './useAccount';
+import { useTeacherStudents } from './useClasses';
 import { useLiveQuery } from './useLive';
 import { useRequiredDocument } from './useRequiredDocument';
 
@@ -19,9 +20,8 @@ export interface TaskOverview {
 export function useTaskSummary(taskId: string): Live<TaskOverview> {
   const teacherId = useAccount().id;
   const task = useRequiredDocument('tasks', taskId);
-  const classId = getLiveData(task)?.classId ?? null;
-  const schoolClass = useRequiredDocument('classes', classId);
-  const students = useLiveQuery(classId ? queries.classStudents(teacherId, classId) : null);
+  const schoolClass = useRequiredDocument('classes', getLiveData(task)?.classId ?? null);
+  const students = useTeacherStudents();
   const reminders = useLiveQuery(queries.taskReminders(teacherId, taskId));
   const submissions = useLiveQuery(queries.work('submissions', { teacherId }, { taskId }));
   const reports = useLiveQuery(queries.work('reports', { teacherId }, { taskId }));
@@ -35,7 +35,10 @@ export function useTaskSummary(taskId: string): Live<TaskOverview> {
       task: data.task,
       schoolClass: data.schoolClass,
       reminders: data.reminders,
-      summary: summarizeTask(data.students, data.records),
+      summary: summarizeTask(
+        data.students.filter(({ classId }) => classId === data.task.classId),
+        data.records,
+      ),
     }));
   }, [task, schoolClass, students, reminders, submissions, reports, flowers, progress, readingLogs]);
 }

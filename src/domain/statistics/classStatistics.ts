@@ -88,25 +88,15 @@ function computeTermImprovement(
   return { student, earlierAverage, laterAverage, gain: laterAverage - earlierAverage };
 }
 
-export interface LastFlower {
-  student: Student;
-  /** Null when the student has never had a flower. */
-  lastFlowerAt: EpochMs | null;
-}
-
 /** Returns the students without a flower in the last `RECENT_FLOWER_DAY_COUNT` days, longest wait first. */
 export function listWithoutRecentFlower(
   { students, flowers }: Pick<ClassRecords, 'students' | 'flowers'>,
   now: EpochMs,
-): LastFlower[] {
+): Student[] {
   const flowersByStudentId = groupBy(flowers, (flower) => flower.studentId);
+  const getLastFlowerTime = (student: Student) =>
+    Math.max(0, ...(flowersByStudentId.get(student.id) ?? []).map((flower) => flower.createdAt));
   return listActiveStudents(students)
-    .map((student) => {
-      const times = flowersByStudentId.get(student.id)?.map((flower) => flower.createdAt);
-      return { student, lastFlowerAt: times ? Math.max(...times) : null };
-    })
-    .filter(
-      ({ lastFlowerAt }) => lastFlowerAt === null || now - lastFlowerAt > RECENT_FLOWER_DAY_COUNT * DAY_MS,
-    )
-    .sort((a, b) => (a.lastFlowerAt ?? 0) - (b.lastFlowerAt ?? 0));
+    .filter((student) => now - getLastFlowerTime(student) > RECENT_FLOWER_DAY_COUNT * DAY_MS)
+    .sort((a, b) => getLastFlowerTime(a) - getLastFlowerTime(b));
 }

@@ -1,5 +1,6 @@
 import {
   buildFlower,
+  buildReadingLog,
   buildReport,
   buildStudent,
   buildSubmission,
@@ -8,7 +9,13 @@ import {
   NOW,
 } from '../../../test/builders';
 import { isSameWork, type StudentWork } from './studentWork';
-import { countSubmitted, listExcellentWithoutFlower, summarizeTask } from './taskSummary';
+import {
+  countLoggedOn,
+  countSubmitted,
+  hasAnyWork,
+  listExcellentWithoutFlower,
+  summarizeTask,
+} from './taskSummary';
 
 const listIds = (works: StudentWork[]) => works.map((work) => work.student.id);
 
@@ -103,4 +110,18 @@ test('isSameWork is false only for the student whose report changed', () => {
   const after = summarizeTask(students, { ...records, reports }).roster;
 
   expect(after.map((work) => before.some((other) => isSameWork(work, other)))).toEqual([true, false]);
+});
+
+test('hasAnyWork counts a daily log as work', () => {
+  const readingLogs = [buildReadingLog('a', [{ date: '2027-03-10', minutes: 5 }])];
+  expect(hasAnyWork(buildSummary(['a']))).toBe(false);
+  expect(hasAnyWork(buildSummary(['a'], { readingLogs }))).toBe(true);
+});
+
+test('countLoggedOn counts the students with an entry on that date', () => {
+  const readingLogs = [
+    buildReadingLog('a', [{ date: '2027-03-10', minutes: 5 }]),
+    buildReadingLog('b', [{ date: '2027-03-09', minutes: 30 }]),
+  ];
+  expect(countLoggedOn(buildSummary(['a', 'b', 'c'], { readingLogs }), '2027-03-10')).toBe(1);
 });

@@ -2,6 +2,7 @@ import { getScoreBand, type ScoreBand } from '../bands';
 import type { Flower, ReadingLog, Report, Student, Submission, TaskProgress } from '../entities';
 import { findCountedReport } from '../reports';
 import { listActiveStudents } from '../roster';
+import type { DateKey } from '../time';
 import { computeAverage, computePercent, groupBy } from './aggregates';
 import {
   isScoredWork,
@@ -81,6 +82,15 @@ export function listExcellentWithoutFlower(summary: TaskSummary): ScoredWork[] {
   return summary.scored.filter(
     (work) => work.flower === null && getScoreBand(work.countedReport.finalScore) === 'excellent',
   );
+}
+
+/** A submission or a daily log blocks correcting and withdrawing the task. */
+export function hasAnyWork({ roster }: TaskSummary): boolean {
+  return roster.some((work) => work.latestAttempt !== null || work.readingLog !== null);
+}
+
+export function countLoggedOn({ roster }: TaskSummary, date: DateKey): number {
+  return roster.filter((work) => work.readingLog?.entries.some((entry) => entry.date === date)).length;
 }
 
 function collectStudentWork(students: readonly Student[], records: WorkRecords): StudentWork[] {

@@ -22,6 +22,12 @@ export function buildTimeline(work: StudentWork, reminders: readonly Reminder[])
   );
 }
 
+/** Returns the number of the attempt that `event` is about, or null. */
+export function getEventAttempt(event: TimelineEvent): number | null {
+  if (event.kind === 'submitted') return event.attempt.submission.attempt;
+  return event.kind === 'reviewed' ? event.report.attempt : null;
+}
+
 export interface FeedItem {
   /** Null for a reminder, which is listed once for all its recipients. */
   student: Student | null;

@@ -23,6 +23,7 @@ export const statistics: Translation<typeof source> = {
   withoutFlowerHint_one: '1 pupil has had none in {{dayCount}} days.',
   withoutFlowerEmpty: 'Every pupil has had a flower in the last {{dayCount}} days.',
   tasks: 'All tasks',
+  taskAverages: 'Average per task',
   taskTotals: '{{date}} · {{completion}} complete',
   noScore: 'No score',
   removed: 'This pupil was removed from the class and is left out of its statistics.',

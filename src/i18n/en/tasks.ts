@@ -42,10 +42,8 @@ export const tasks: Translation<typeof source> = {
   },
   extend: {
     action: 'Extend deadline',
-    current: 'Current deadline: {{time}}',
     reopens: 'This reopens the task. Work still waiting on a family’s phone is sent by itself.',
-    byDays: '{{count}} more days',
-    byDays_one: '1 more day',
+    shortcuts: 'Suggested deadlines',
     field: 'New deadline',
     confirm: 'Extend',
     done: 'Extended to {{time}}',

@@ -19,6 +19,7 @@ export const statistics = {
   withoutFlowerHint: '这 {{count}} 个孩子 {{dayCount}} 天内没有得过，等得最久的排在前面。',
   withoutFlowerEmpty: '每个孩子 {{dayCount}} 天内都得过小红花。',
   tasks: '历次任务',
+  taskAverages: '各次任务的平均分',
   taskTotals: '{{date}} · 完成率 {{completion}}',
   noScore: '没有成绩',
   removed: '这位学生已移出班级，不计入班级统计。',

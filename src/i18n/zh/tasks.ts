@@ -38,9 +38,8 @@ export const tasks = {
   },
   extend: {
     action: '延长截止时间',
-    current: '原截止时间：{{time}}',
     reopens: '任务会重新开放，家长手机上没来得及交的作业会自动补交。',
-    byDays: '延长 {{count}} 天',
+    shortcuts: '常用时间',
     field: '新的截止时间',
     confirm: '确定延长',
     done: '已延长到 {{time}}',

@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { exportCsvFile } from '../../device/exportFile';
+import type { Task } from '../../domain/entities';
+import {
+  listMostImproved,
+  listWithoutRecentFlower,
+  summarizeClass,
+  type ClassRecords,
+} from '../../domain/statistics/classStatistics';
+import { buildTermCsvRows } from '../../domain/statistics/csvRows';
+import type { EpochMs } from '../../domain/time';
+import { useSnackbarAction } from '../../hooks/useSnackbarAction';
+import { formatDate } from '../../i18n/format';
+import { layout } from '../../theme/layout';
+import { colors, space } from '../../theme/tokens';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { ScoreBadge } from '../ui/ScoreBadge';
+import { SectionHeader } from '../ui/SectionHeader';
+import { TaskTypeIcon } from '../ui/TaskTypeIcon';
+import { ClassTrendCard } from './ClassTrendCard';
+import { Figure, formatFigure } from './Figure';
+import { MostImprovedCard } from './MostImprovedCard';
+import { WithoutFlowerCard } from './WithoutFlowerCard';
+
+interface TermStatisticsProps {
+  /** The term's tasks, oldest first. */
+  tasks: readonly Task[];
+  records: ClassRecords;
+  exportTitle: string;
+  now: EpochMs;
+}
+
+export function TermStatistics({ tasks, records, exportTitle, now }: TermStatisticsProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const statistics = summarizeClass(tasks, records);
+  const exporting = useSnackbarAction(() => exportCsvFile(exportTitle, buildTermCsvRows(statistics, t)));
+
+  return (
+    <FlatList
+      data={[...statistics.taskTotals].reverse()}
+      keyExtractor={({ task }) => task.id}
+      contentContainerStyle={layout.listContent}
+      renderItem={({ item: { task, completionPercent, averageScore } }) => (
+        <ListRow
+          testID="task-totals-row"
+          title={task.title}
+          subtitle={t('statistics.taskTotals', {
+            date: formatDate(task.startsAt, now),
+            completion: formatFigure(completionPercent, '%'),
+          })}
+          leading={<TaskTypeIcon type={task.type} />}
+          trailing={<ScoreBadge score={averageScore} />}
+          hideChevron
+          onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
+        />
+      )}
+      ListHeaderComponent={
+        <View style={styles.cards}>
+          <Card style={layout.row}>
+            <Figure
+              label={t('live.header.completion')}
+              value={statistics.completionPercent}
+              unit="%"
+              color={colors.primary}
+            />
+            <Figure label={t('live.header.average')} value={statistics.averageScore} />
+            <Figure label={t('statistics.taskCount')} value={tasks.length} />
+          </Card>
+          <ClassTrendCard taskTotals={statistics.taskTotals} />
+          <Button
+            variant="secondary"
+            icon="download"
+            label={t('statistics.exportTerm')}
+            loading={exporting.isPending}
+            onPress={exporting.run}
+          />
+          <MostImprovedCard improvements={listMostImproved(statistics.roster, now)} />
+          <WithoutFlowerCard students={listWithoutRecentFlower(records, now)} />
+          <SectionHeader title={t('statistics.taskAverages')} />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: space.md },
+});

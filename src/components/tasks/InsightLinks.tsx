@@ -1,0 +1,120 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Task } from '../../domain/entities';
+import { getBoardState } from '../../domain/statistics/board';
+import { buildHeatMap, listHardestCharacters } from '../../domain/statistics/heatMap';
+import { listPriorities } from '../../domain/statistics/priorities';
+import { countLoggedOn, type TaskSummary } from '../../domain/statistics/taskSummary';
+import { getTaskText } from '../../domain/taskContent';
+import { toDateKey, type EpochMs } from '../../domain/time';
+import { useBaselines } from '../../hooks/useBaselines';
+import { layout } from '../../theme/layout';
+import { colors, radii, space } from '../../theme/tokens';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+const PREVIEW_CHARACTER_COUNT = 3;
+
+interface InsightLinksProps {
+  task: Task;
+  summary: TaskSummary;
+  now: EpochMs;
+}
+
+/** Three tiles that preview who needs the teacher, what to reteach and who is practising. */
+export function InsightLinks({ task, summary, now }: InsightLinksProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const taskId = task.id;
+  const priorityCount = listPriorities(summary.submitted, useBaselines(task)).length;
+  const practisingCount = summary.notSubmitted.filter(
+    (work) => getBoardState(work, now) === 'practising',
+  ).length;
+
+  return (
+    <View style={styles.tiles}>
+      <InsightTile
+        label={t(task.type === 'handwriting' ? 'live.entries.lookFirst' : 'live.entries.listenFirst')}
+        onPress={() => navigation.navigate('TaskInsights', { taskId, view: 'priority' })}
+      >
+        <Text variant="title" color={priorityCount > 0 ? colors.warning : colors.textSecondary}>
+          {priorityCount}
+        </Text>
+      </InsightTile>
+      {task.type === 'book_reading' ? (
+        <InsightTile
+          label={t('live.entries.loggedToday')}
+          onPress={() => navigation.navigate('TaskInsights', { taskId, view: 'logs' })}
+        >
+          <Text variant="title">{countLoggedOn(summary, toDateKey(now))}</Text>
+        </InsightTile>
+      ) : (
+        <InsightTile
+          label={t('live.entries.reteach')}
+          onPress={() => navigation.navigate('TaskInsights', { taskId, view: 'characters' })}
+        >
+          <Text variant="title" kai numberOfLines={1}>
+            {formatHardestCharacters(task, summary) || '–'}
+          </Text>
+        </InsightTile>
+      )}
+      <InsightTile
+        label={t(practisingCount > 0 ? 'live.entries.practising' : 'live.entries.board')}
+        onPress={() => navigation.navigate('TaskInsights', { taskId, view: 'board' })}
+      >
+        <Icon name="grid" size={22} color={colors.info} />
+        {practisingCount > 0 && (
+          <Text variant="title" color={colors.info}>
+            {practisingCount}
+          </Text>
+        )}
+      </InsightTile>
+    </View>
+  );
+}
+
+function formatHardestCharacters(task: Task, summary: TaskSummary): string {
+  const cells = listHardestCharacters(
+    buildHeatMap(getTaskText(task), summary.scored),
+    PREVIEW_CHARACTER_COUNT,
+  );
+  return cells.map((cell) => cell.char).join('');
+}
+
+interface InsightTileProps {
+  label: string;
+  onPress: () => void;
+  children: ReactNode;
+}
+
+function InsightTile({ label, onPress, children }: InsightTileProps) {
+  return (
+    <Card onPress={onPress} style={styles.tile}>
+      <View style={[layout.row, styles.value]}>{children}</View>
+      <View style={styles.label}>
+        <Text variant="caption" secondary centered style={layout.shrink}>
+          {label}
+        </Text>
+        <Icon name="chevron-right" size={12} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', gap: space.sm },
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 0,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.sm,
+    borderRadius: radii.row,
+  },
+  value: { minHeight: 32 },
+  label: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+});

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+
+export interface StableOrder {
+  /** The ids in display order. It keeps ids that are no longer in `sortedIds`. */
+  ids: readonly string[];
+  /** The ids appended since the last reset. */
+  addedIds: readonly string[];
+  /** True when `reset` would change `ids`. */
+  isOutdated: boolean;
+  reset: () => void;
+}
+
+/**
+ * Keeps every row of a live list at its index: a new id is appended, and no id moves or leaves. The order
+ * becomes that of `sortedIds` again when `resetKey` changes or `reset` is called.
+ */
+export function useStableOrder(sortedIds: readonly string[], resetKey: string): StableOrder {
+  const sortedState = { resetKey, ids: sortedIds, initialCount: sortedIds.length };
+  const [storedState, setStoredState] = useState(sortedState);
+
+  const baseState = storedState.resetKey === resetKey ? storedState : sortedState;
+  const knownIds = new Set(baseState.ids);
+  const newIds = sortedIds.filter((id) => !knownIds.has(id));
+  const state = newIds.length > 0 ? { ...baseState, ids: [...baseState.ids, ...newIds] } : baseState;
+  if (state !== storedState) setStoredState(state);
+
+  return {
+    ids: state.ids,
+    addedIds: state.ids.slice(state.initialCount),
+    isOutdated: state.ids.some((id, index) => id !== sortedIds[index]),
+    reset: () => setStoredState(sortedState),
+  };
+}
