@@ -1,5 +1,6 @@
 export interface Chapter {
   no: number;
+  /** Empty when only the number of chapters is known. */
   title: string;
 }
 
@@ -15,6 +16,10 @@ interface LibraryItemBase {
   gradeBand: string;
   /** The textbook grade, where the item has one. */
   grade: number | null;
+  /** The textbook term: 1 is 上册, 2 is 下册. */
+  term: 1 | 2 | null;
+  /** A remark for the teacher on variant wordings, readings or editions. */
+  note: string | null;
   /** Toneless pinyin of the title, the author and the first line, as space-separated syllables. */
   searchPinyin: string[];
 }
@@ -22,6 +27,8 @@ interface LibraryItemBase {
 export interface Classic extends LibraryItemBase {
   kind: 'classic';
   form: 'poem' | 'prose' | 'primer';
+  /** True for the 75 poems that the national curriculum recommends for recitation. */
+  isCurriculumPoem: boolean;
   dynasty: string | null;
   text: string;
   /** One reading per scored character of `text`; null when the operator supplied none. */

@@ -1,4 +1,6 @@
+import { GRADES } from '../classes';
 import type { LibraryItem } from '../entities';
+import { LIMITS } from '../limits';
 
 /** Returns "1-2", "3-4" or "5-6". */
 export function getGradeBand(grade: number): string {
@@ -14,4 +16,8 @@ export function matchesGrade(item: LibraryItem, grade: number): boolean {
   const usesGradeBand =
     item.grade === null || (item.kind === 'book' && item.readingLists.includes('ministry'));
   return item.grade === grade || (usesGradeBand && item.gradeBand === getGradeBand(grade));
+}
+
+export function getLowestGrade(item: LibraryItem): number {
+  return GRADES.find((grade) => matchesGrade(item, grade)) ?? LIMITS.grade.min;
 }

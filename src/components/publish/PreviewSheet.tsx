@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+
+import type { TaskContent } from '../../domain/calls/tasks';
+import type { Draft, Passage, PassageType } from '../../domain/publish/draft';
+import { getTaskText } from '../../domain/taskContent';
+import type { EpochMs } from '../../domain/time';
+import { usePassageReadings } from '../../hooks/usePassageReadings';
+import { formatDateTime } from '../../i18n/format';
+import { ReadingPage } from '../library/ReadingPage';
+import { ReadingText } from '../text/ReadingText';
+import { BottomSheet } from '../ui/BottomSheet';
+import { ListRow } from '../ui/ListRow';
+import { LiveContent } from '../ui/LiveContent';
+import { TaskTypeIcon } from '../ui/TaskTypeIcon';
+import { BookCard } from '../work/BookCard';
+
+interface PassagePreviewProps {
+  content: Extract<TaskContent, { type: PassageType }>;
+  passage: Passage;
+  grade: number;
+}
+
+function PassagePreview({ content, passage, grade }: PassagePreviewProps) {
+  const { readings } = usePassageReadings(content.type, passage, getTaskText(content));
+  return (
+    <LiveContent live={readings}>
+      {(pinyin) =>
+        content.type === 'read_aloud' ? (
+          <ReadingPage passage={{ ...content, pinyin }} grade={grade} />
+        ) : (
+          <ReadingText text={content.targetChars} pinyin={pinyin} />
+        )
+      }
+    </LiveContent>
+  );
+}
+
+interface PreviewSheetProps {
+  draft: Draft;
+  content: TaskContent;
+  grade: number;
+  deadline: EpochMs;
+  onClose: () => void;
+}
+
+/** Renders the draft with the components of the family's task screen. */
+export function PreviewSheet({ draft, content, grade, deadline, onClose }: PreviewSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheet visible title={t('publish.preview.title')} onClose={onClose}>
+      <ListRow
+        flat
+        title={content.title}
+        subtitle={t('work.list.dueAt', { time: formatDateTime(deadline) })}
+        leading={<TaskTypeIcon type={content.type} />}
+      />
+      {content.type === 'book_reading' ? (
+        <BookCard task={content} />
+      ) : (
+        <PassagePreview content={content} passage={draft[content.type]} grade={grade} />
+      )}
+    </BottomSheet>
+  );
+}
