@@ -19,7 +19,7 @@ export const reviewSubmission: CallHandler<'reviewSubmission'> = (context, calle
   const { submissions, reports, tasks } = context.collections;
   const { submissionId, teacherScore, corrections } = request;
   const teacherComment = request.teacherComment === '' ? null : request.teacherComment;
-  const isCleared = teacherScore === null && teacherComment === null && corrections.length === 0;
+  const isEmptyReview = teacherScore === null && teacherComment === null && corrections.length === 0;
 
   return runTransaction(context.firestore, async (transaction) => {
     const [submission, storedReport] = await readDocuments(
@@ -36,9 +36,9 @@ export const reviewSubmission: CallHandler<'reviewSubmission'> = (context, calle
       teacherScore,
       teacherComment,
       corrections,
-      reviewedAt: isCleared ? null : context.now(),
+      reviewedAt: context.now(),
     });
-    if (isCleared && report.aiScore === null) transaction.delete(reports.doc(submissionId));
+    if (isEmptyReview && report.aiScore === null) transaction.delete(reports.doc(submissionId));
     else transaction.set(reports.doc(submissionId), report);
     const state = deriveSubmissionState(report, submission.failureReason);
     updateDocument(transaction, submissions.doc(submissionId), { state });

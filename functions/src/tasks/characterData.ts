@@ -10,7 +10,7 @@ export const getStrokeOutlines: CallHandler<'getStrokeOutlines'> = async (
 ) => {
   const outlines: Record<string, StrokeOutline> = {};
   for (const char of characters) {
-    const outline = await readStrokeOutline(char);
+    const outline = readStrokeOutline(char);
     if (outline) outlines[char] = outline;
   }
   return outlines;
