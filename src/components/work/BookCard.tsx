@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { BookTask } from '../../domain/entities';
+import { formatChapterNumber } from '../library/libraryLabels';
 import { BottomSheet } from '../ui/BottomSheet';
 import { ListRow } from '../ui/ListRow';
 import { TaskTypeIcon } from '../ui/TaskTypeIcon';
-import { formatBookScope } from './taskLabels';
+import { formatBookScope, type BookScope } from './taskLabels';
 
 /** The book and its assigned range. It opens the chapter titles when the task has any. */
-export function BookCard({ task }: { task: BookTask }) {
+export function BookCard({ task }: { task: BookScope }) {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const chapters = task.chapters.filter((chapter) => chapter.title !== '');
@@ -17,7 +17,7 @@ export function BookCard({ task }: { task: BookTask }) {
       <ListRow
         title={`《${task.bookTitle}》`}
         subtitle={formatBookScope(task)}
-        leading={<TaskTypeIcon type={task.type} />}
+        leading={<TaskTypeIcon type="book_reading" />}
         onPress={chapters.length > 0 ? () => setIsSheetVisible(true) : undefined}
       />
       <BottomSheet
@@ -25,8 +25,8 @@ export function BookCard({ task }: { task: BookTask }) {
         title={t('work.book.chaptersTitle')}
         onClose={() => setIsSheetVisible(false)}
       >
-        {chapters.map(({ no, title }) => (
-          <ListRow key={no} flat title={title} subtitle={t('work.book.chapter', { from: no })} />
+        {chapters.map((chapter) => (
+          <ListRow key={chapter.no} flat title={chapter.title} subtitle={formatChapterNumber(chapter)} />
         ))}
       </BottomSheet>
     </>

@@ -38,7 +38,9 @@ function LogRow({ log }: { log: DailyLog }) {
   const { t } = useTranslation();
   const title = `${t('common.minuteCount', { count: log.minutes })} · ${formatLogDate(log.date)}`;
   if (log.unsentRecord) return <UnsentLogRow record={log.unsentRecord} title={title} />;
-  const marks = [log.late && t('work.book.late'), log.offline && t('work.book.offline')].filter(Boolean);
+  const marks = [log.late && t('reports.book.late'), log.offline && t('reports.book.offline')].filter(
+    Boolean,
+  );
   const trailing = marks.length > 0 && (
     <Text variant="caption" secondary>
       {marks.join(' · ')}

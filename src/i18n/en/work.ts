@@ -113,7 +113,6 @@ export const work: Translation<typeof source> = {
   },
   book: {
     parts: { log: 'Daily log', retelling: 'Retelling' },
-    chapter: 'Chapter {{from}}',
     chapterRange: 'Chapters {{from}}–{{to}}',
     dailyTarget: '{{count}} min a day',
     logTitle: 'Reading for {{date}}',
@@ -135,8 +134,6 @@ export const work: Translation<typeof source> = {
       upcoming: 'Upcoming',
     },
     historyTitle: 'Reading log',
-    late: 'Added later',
-    offline: 'Entered offline',
     discardLog: 'Delete the log for {{date}}',
     retellTitle: 'Tell the story in your own words',
     retellPrompts: {

@@ -107,8 +107,7 @@ export const work = {
   },
   book: {
     parts: { log: '每日打卡', retelling: '复述' },
-    chapter: '第 {{from}} 章',
-    chapterRange: '第 {{from}}–{{to}} 章',
+    chapterRange: '第{{from}}–{{to}}{{unit}}',
     dailyTarget: '每天 {{count}} 分钟',
     logTitle: '{{date}}读了多久？',
     date: '打卡日期',
@@ -129,8 +128,6 @@ export const work = {
       upcoming: '还没到',
     },
     historyTitle: '打卡记录',
-    late: '补记',
-    offline: '离线记录',
     discardLog: '删除{{date}}的打卡',
     retellTitle: '讲一讲这个故事',
     retellPrompts: {
