@@ -6,8 +6,8 @@ import { getTaskText } from '../../domain/taskContent';
 import type { EpochMs } from '../../domain/time';
 import { usePassageReadings } from '../../hooks/usePassageReadings';
 import { formatDateTime } from '../../i18n/format';
+import { TargetCharacters } from '../handwriting/TargetCharacters';
 import { ReadingPage } from '../library/ReadingPage';
-import { ReadingText } from '../text/ReadingText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { ListRow } from '../ui/ListRow';
 import { LiveContent } from '../ui/LiveContent';
@@ -28,7 +28,7 @@ function PassagePreview({ content, passage, grade }: PassagePreviewProps) {
         content.type === 'read_aloud' ? (
           <ReadingPage passage={{ ...content, pinyin }} grade={grade} />
         ) : (
-          <ReadingText text={content.targetChars} pinyin={pinyin} />
+          <TargetCharacters targetChars={content.targetChars} pinyin={pinyin} />
         )
       }
     </LiveContent>

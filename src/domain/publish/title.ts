@@ -1,3 +1,4 @@
+import { normalizeTypedText } from '../input/normalize';
 import { getChapterUnit } from '../library/chapters';
 import { LIMITS } from '../limits';
 import { getBookTitle, getChapterList } from './book';
@@ -34,8 +35,7 @@ function suggestHandwritingTitle(passage: Passage): string {
 
 function suggestBookTitle(book: BookDraft): string {
   const bookTitle = getBookTitle(book);
-  const range =
-    book.chapterFrom === book.chapterTo ? book.chapterFrom : `${book.chapterFrom}–${book.chapterTo}`;
+  const range = [...new Set([book.chapterFrom, book.chapterTo].map(normalizeTypedText))].join('–');
   return bookTitle && `《${bookTitle}》第${range}${getChapterUnit(getChapterList(book))}`;
 }
 
