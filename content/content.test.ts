@@ -105,6 +105,10 @@ describe('books', () => {
     expect(books.filter((book) => book.readingLists.includes('ministry'))).toHaveLength(110);
   });
 
+  it('have unique titles', () => {
+    expect(new Set(books.map((book) => book.title)).size).toBe(books.length);
+  });
+
   it('have either no key terms or enough to judge a retelling', () => {
     const sparseBooks = books.filter(({ keyTerms }) => keyTerms.length > 0 && keyTerms.length < LIMITS.keyTermCount.min);
     expect(listIds(sparseBooks)).toEqual([]);
