@@ -36,7 +36,7 @@ test.describe('live results', { tag: '@live' }, () => {
     await expect(page.getByRole('heading')).toHaveText(['Tasks', 'Active', 'Scheduled', 'Ended']);
     await expect(getRows(page, 'task-row')).toHaveCount(12);
 
-    await page.getByRole('button', { name: 'Show older tasks' }).click();
+    await page.getByRole('button', { name: 'Load more' }).click();
     await expect(getRows(page, 'task-row').last()).toContainText('第11课');
 
     await page.getByRole('radio', { name: '三年级3班' }).click();

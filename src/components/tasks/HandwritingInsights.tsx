@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { ScrollView } from 'react-native';
 
 import type { HandwritingTask } from '../../domain/entities';
-import { getCountedMediaKeys, type ScoredWork } from '../../domain/statistics/studentWork';
+import { toHandwritingEntry } from '../../domain/statistics/reteach';
+import type { ScoredWork } from '../../domain/statistics/studentWork';
 import { layout } from '../../theme/layout';
 import { ClassHandwriting } from '../handwriting/ClassHandwriting';
 
@@ -25,11 +26,7 @@ export function HandwritingInsights({ task, scored }: HandwritingInsightsProps) 
     <ScrollView contentContainerStyle={layout.listContent}>
       <ClassHandwriting
         task={task}
-        entries={scored.map((work) => ({
-          student: work.student,
-          report: work.countedReport,
-          mediaKeys: getCountedMediaKeys(work),
-        }))}
+        entries={scored.map(toHandwritingEntry)}
         onOpenReport={({ taskId, studentId, attempt }) =>
           navigation.navigate('SubmissionReview', { taskId, studentId, attempt })
         }

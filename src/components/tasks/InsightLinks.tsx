@@ -5,10 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Task } from '../../domain/entities';
 import { getBoardState } from '../../domain/statistics/board';
-import { buildHeatMap, listHardestCharacters } from '../../domain/statistics/heatMap';
 import { listPriorities } from '../../domain/statistics/priorities';
+import { listCharactersToReteach } from '../../domain/statistics/reteach';
 import { countLoggedOn, type TaskSummary } from '../../domain/statistics/taskSummary';
-import { getTaskText } from '../../domain/taskContent';
 import { toDateKey, type EpochMs } from '../../domain/time';
 import { useBaselines } from '../../hooks/useBaselines';
 import { layout } from '../../theme/layout';
@@ -58,7 +57,7 @@ export function InsightLinks({ task, summary, now }: InsightLinksProps) {
           onPress={() => navigation.navigate('TaskInsights', { taskId, view: 'characters' })}
         >
           <Text variant="title" kai numberOfLines={1}>
-            {formatHardestCharacters(task, summary) || '–'}
+            {listCharactersToReteach(task, summary.scored, PREVIEW_CHARACTER_COUNT).join('') || '–'}
           </Text>
         </InsightTile>
       )}
@@ -75,14 +74,6 @@ export function InsightLinks({ task, summary, now }: InsightLinksProps) {
       </InsightTile>
     </View>
   );
-}
-
-function formatHardestCharacters(task: Task, summary: TaskSummary): string {
-  const cells = listHardestCharacters(
-    buildHeatMap(getTaskText(task), summary.scored),
-    PREVIEW_CHARACTER_COUNT,
-  );
-  return cells.map((cell) => cell.char).join('');
 }
 
 interface InsightTileProps {

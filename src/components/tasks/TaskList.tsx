@@ -15,7 +15,7 @@ interface TaskListProps {
   classes: readonly SchoolClass[];
   students: readonly Student[];
   emptyState: ReactElement;
-  footer: ReactElement | null;
+  footer: ReactElement;
 }
 
 /** The teacher's tasks under the headings Active, Scheduled and Ended. */

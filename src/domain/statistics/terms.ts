@@ -1,4 +1,5 @@
 import type { Task } from '../entities';
+import { getTaskStatus } from '../taskSchedule';
 import { getSchoolYear, toShanghaiClock, type EpochMs } from '../time';
 
 export interface Term {
@@ -25,7 +26,7 @@ export function getTerm(time: EpochMs): Term {
 /** Returns the tasks that have started by `now`, oldest first. */
 export function listStartedTasks(tasks: readonly Task[], now: EpochMs): Task[] {
   return tasks
-    .filter((task) => task.status !== 'scheduled' || task.startsAt <= now)
+    .filter((task) => getTaskStatus(task, now) !== 'scheduled')
     .sort((a, b) => a.startsAt - b.startsAt);
 }
 

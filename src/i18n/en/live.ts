@@ -49,7 +49,7 @@ export const live: Translation<typeof source> = {
     isNew: 'New',
     justSubmitted: 'Just submitted',
     resubmitted: 'Resubmitted after your mark',
-    reviewed: 'Marked',
+    reviewed: 'Reviewed',
     takeCount: '{{count}} takes',
     takeCount_one: '1 take',
     loggedDayCount: '{{count}} days logged',
@@ -152,7 +152,7 @@ export const live: Translation<typeof source> = {
     reminded: 'You sent a reminder',
     remindedClass: 'You reminded {{count}} pupils',
     remindedClass_one: 'You reminded 1 pupil',
-    reviewed: 'You marked attempt {{attempt}}',
+    reviewed: 'You reviewed attempt {{attempt}}',
     flower: 'You sent a flower',
   },
   activity: {

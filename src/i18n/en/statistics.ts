@@ -12,7 +12,6 @@ export const statistics: Translation<typeof source> = {
   taskCount: 'Tasks',
   flowers: 'Flowers',
   trend: 'Task by task',
-  latestTasks: 'The last {{count}} tasks',
   exportTerm: 'Export this term (CSV)',
   mostImproved: 'Most improved',
   mostImprovedHint: 'Compares the earlier and later half of each type of task.',

@@ -8,7 +8,6 @@ export const tasks: Translation<typeof source> = {
   allClasses: 'All classes',
   submitted: 'submitted',
   submittedOfTotal: '{{submittedCount}}/{{studentCount}} submitted',
-  loadOlder: 'Show older tasks',
   schedule: {
     active: 'Due {{time}}',
     scheduled: 'Starts {{time}}',

@@ -45,7 +45,7 @@ export const live = {
     isNew: '新',
     justSubmitted: '刚刚交了',
     resubmitted: '批改后又重交了',
-    reviewed: '已批改',
+    reviewed: '已批阅',
     takeCount: '练了 {{count}} 遍',
     loggedDayCount: '打卡 {{count}} 天',
     remindedAt: '{{time}} 提醒过',
@@ -140,7 +140,7 @@ export const live = {
     submitted: '第 {{attempt}} 次提交',
     reminded: '您发了提醒',
     remindedClass: '您提醒了 {{count}} 位学生的家长',
-    reviewed: '您批改了第 {{attempt}} 次提交',
+    reviewed: '您批阅了第 {{attempt}} 次提交',
     flower: '您送了一朵小红花',
   },
   activity: {

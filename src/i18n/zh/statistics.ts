@@ -9,7 +9,6 @@ export const statistics = {
   taskCount: '任务数',
   flowers: '小红花',
   trend: '每次任务的走势',
-  latestTasks: '最近 {{count}} 次任务',
   exportTerm: '导出本学期成绩表（CSV）',
   mostImproved: '进步最大',
   mostImprovedHint: '比较同类任务前一半和后一半的平均分。',

@@ -5,7 +5,6 @@ export const tasks = {
   allClasses: '全部班级',
   submitted: '已交',
   submittedOfTotal: '已交 {{submittedCount}}/{{studentCount}}',
-  loadOlder: '查看更早的任务',
   schedule: {
     active: '{{time}} 截止',
     scheduled: '{{time}} 开始',

@@ -3,11 +3,11 @@ import { useNavigation, useRoute, type RouteProp } from '@react-navigation/nativ
 import { useTranslation } from 'react-i18next';
 
 import { TaskList } from '../../../components/tasks/TaskList';
-import { Button } from '../../../components/ui/Button';
 import { ChipGroup } from '../../../components/ui/ChipGroup';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Fab } from '../../../components/ui/Fab';
 import { LiveContent } from '../../../components/ui/LiveContent';
+import { PagingFooter } from '../../../components/ui/PagingFooter';
 import { Screen } from '../../../components/ui/Screen';
 import { useClasses, useTeacherStudents } from '../../../hooks/useClasses';
 import { useTeacherTasks } from '../../../hooks/useTeacherTasks';
@@ -27,7 +27,7 @@ export function TasksScreen() {
   // The filtered class may have been deleted since it was selected.
   const classId = classOptions.find(({ value }) => value === params?.classId)?.value;
   const students = useTeacherStudents();
-  const { live: tasks, hasMore, isLoadingMore, loadMore } = useTeacherTasks(classId ?? null);
+  const tasks = useTeacherTasks(classId ?? null);
   const hasClass = classOptions.length > 0;
 
   const emptyState = hasClass ? (
@@ -44,9 +44,6 @@ export function TasksScreen() {
       message={t('tasks.noClass.message')}
       action={{ label: t('tasks.noClass.action'), onPress: () => navigation.navigate('CreateClass') }}
     />
-  );
-  const loadMoreButton = (
-    <Button variant="text" label={t('tasks.loadOlder')} loading={isLoadingMore} onPress={loadMore} />
   );
 
   return (
@@ -77,8 +74,8 @@ export function TasksScreen() {
         )
       }
     >
-      <LiveContent padded live={combineLive({ tasks, classes, students })}>
-        {(data) => <TaskList {...data} emptyState={emptyState} footer={hasMore ? loadMoreButton : null} />}
+      <LiveContent padded live={combineLive({ tasks: tasks.live, classes, students })}>
+        {(data) => <TaskList {...data} emptyState={emptyState} footer={<PagingFooter {...tasks} />} />}
       </LiveContent>
     </Screen>
   );
