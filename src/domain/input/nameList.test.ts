@@ -39,7 +39,8 @@ describe('parseNameList', () => {
 
   test.each([
     ['numbers on one line', '1.张三 2.李四 3.王小五'],
-    ['no whitespace', '1.张三2.李四3.王小五'],
+    ['no whitespace', '1.张三2、李四3.王小五'],
+    ['Chinese numerals', '十、张三\n十一、李四\n十二、王小五'],
     ['circled numbers', '①张三\n②李四\n③王小五'],
     ['parenthesized numbers', '（1）张三\n(2) 李四\n3) 王小五'],
     ['full-width numbers', '１．张三\n２．李四\n３．王小五'],
@@ -76,6 +77,8 @@ describe('parseNameList', () => {
     ['a single column under a title', '向日葵中队\n姓名\n张三\n李四\n王小五'],
     ['commas and quotes', '"备注","姓名"\n"好,很好","张三"\n"两\n行","李四"\n,王小五'],
     ['a score column', '姓名\t成绩\n张三\t优秀\n李四\t良好\n王小五\t及格'],
+    ['a header that resembles a name', '姓名\t金额\n张三\t5\n李四\t6\n王小五\t7'],
+    ['no header and lettered numbers', 'A01\t张三\t优秀\nA02\t李四\t良好\nA03\t王小五\t合格'],
     ['semicolons', 'sep=;\n学号;姓名\n1;张三\n2;李四\n3;王小五'],
     ['Markdown pipes', '| 学号 | 姓名 |\n|---|---|\n| 1 | 张三 |\n| 2 | 李四 |\n| 3 | 王小五 |'],
     ['aligned spaces', '学号  姓 名  籍贯\n01  张 三  杭州\n02  李 四  宁波\n03  王小五  温州'],
@@ -138,6 +141,10 @@ describe('analyzeNameList', () => {
       '明',
       '阿卜杜热合曼·买买提艾力',
     ]);
+  });
+
+  test('reports a second name in a numbered record', () => {
+    expect(analyzeNameList('1 张三 张建国\n2 李四').skippedEntries).toEqual(['张建国']);
   });
 
   test('reports an invalid cell of the name column', () => {

@@ -1,5 +1,6 @@
 import { AppError } from '../errors';
 import { LIMITS } from '../limits';
+import { extractName, isTypicalName, splitFields, type NameListEntry } from './nameListFields';
 import { isWeChatChain, readNameLines, readWeChatChain } from './nameListLines';
 import { readNameTable } from './nameListTable';
 import { getNameKey } from './names';
@@ -10,17 +11,25 @@ export interface NameListAnalysis {
   names: string[];
   /** Names that occur more than once in the input. */
   duplicateNames: string[];
-  /** Lines or name cells in which no valid name was found. */
+  /** Lines or name cells without a valid name, and further names in a record, such as a parent's. */
   skippedEntries: string[];
 }
 
-/** Keeps leading tabs, which are empty cells. */
+/** Keeps leading tabs, which are empty cells. Shortens runs of spaces, which the field patterns rescan. */
 function splitLines(text: string): string[] {
   return text
     .normalize('NFKC')
+    .replace(/ {3,}/g, '  ')
     .split(/[\r\n\v\f\u2028\u2029]+/)
     .map(removeInvisibleCharacters)
     .filter((line) => line.trim() !== '');
+}
+
+function listSkippedText({ source, names }: NameListEntry): string[] {
+  if (names.length === 0) return /\p{L}/u.test(source) ? [source] : [];
+  return splitFields(source)
+    .flatMap((field) => extractName(field) ?? [])
+    .filter((name) => isTypicalName(name) && !names.includes(name));
 }
 
 /** Reads a class name list pasted from a spreadsheet, a CSV file, a document or a WeChat 接龙. */
@@ -41,9 +50,7 @@ export function analyzeNameList(text: string): NameListAnalysis {
   return {
     names: [...namesByKey.values()],
     duplicateNames: [...duplicateNames],
-    skippedEntries: entries
-      .filter((entry) => entry.names.length === 0 && /\p{L}/u.test(entry.source))
-      .map((entry) => entry.source),
+    skippedEntries: entries.flatMap(listSkippedText),
   };
 }
 

@@ -29,7 +29,8 @@ const ANNOTATION = /\((?:[男女]|\d+号|\d{2,}|[^)]*(?:长|委员|代表|[爸�
 const LABEL_WORD = new RegExp(
   '^(?:[序学编座]号|性别|年龄|民族|班级|备注|电话|手机号?|[男女]生|学生|孩子|名字|成绩|关系|日期|[合总小]计|人数|' +
     '示?例|例如|格式|好的|完成|同意|确认|暂无|未知|讲台|[走住]读|.{1,4}族|' +
-    'no|id|ok|n|a|null|none|(?:full |student |pupil )?names?|gender|sex|(?:fe)?male|total)$',
+    '优秀|良好|不?[及合]格|[一二三四五六七八九十]+|' +
+    '[a-z]\\d+|no|id|ok|null|none|(?:full |student |pupil )?names?|gender|sex|(?:fe)?male|total)$',
   'i',
 );
 const HEADING_FRAGMENT =

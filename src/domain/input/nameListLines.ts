@@ -10,7 +10,7 @@ import { isNameHeader } from './nameListTable';
 /** A list index or student number. A number with a unit, as in "3年级" or "2班", is not one. */
 const ORDINAL = '\\(?\\d+(?![\\d年月日班组排点人名位岁])[号).、:]*';
 const LEADING_ORDINAL = new RegExp(`^[\\s"|]*${ORDINAL}`);
-const RECORD_SEPARATOR = new RegExp(`(?:^|[\\s"|,;、])${ORDINAL}|\\d+[.)](?=\\D)`);
+const RECORD_SEPARATOR = new RegExp(`(?:^|[\\s"|,;、])${ORDINAL}|\\d+[.)、](?=\\D)`);
 
 const DATES = /\d{4}[-/.年]\d{1,2}(?:[-/.月]\d{1,2}日?)?/g;
 const PHONE_OR_IDENTITY_NUMBERS = /\d{17}[\dX]|(?<!\d)1\d{2}[ -]?\d{4}[ -]?\d{4}(?!\d)/gi;

@@ -24,12 +24,8 @@ export function isNameHeader(cell: string): boolean {
   return NAME_HEADER.test(header) && !ADULT_HEADER.test(header);
 }
 
-/** "姓名, 张三, 李四" is a labelled list, not a header row. */
 function isHeaderRow(row: string[]): boolean {
-  const cells = row.map(normalizeHeader);
-  const otherCells = cells.filter((cell) => cell !== '' && !NAME_HEADER.test(cell));
-  const isLabelledList = otherCells.filter(isTypicalName).length > otherCells.length / 2;
-  return cells.length > 1 && cells.some((cell) => NAME_HEADER.test(cell)) && !isLabelledList;
+  return row.length > 1 && row.some((cell) => NAME_HEADER.test(normalizeHeader(cell)));
 }
 
 /** Tests only the first cell, since a student's row may name a teacher in another column. */
@@ -47,9 +43,13 @@ function readNameColumns(rows: string[][]): NameListEntry[] | null {
   const header = rows.find(isHeaderRow);
   if (header === undefined) return null;
   const bodyRows = rows.slice(rows.indexOf(header) + 1).filter((row) => !isFooterRow(row));
-  return header.flatMap((headerCell, columnIndex) =>
+  const entries = header.flatMap((headerCell, columnIndex) =>
     isNameHeader(headerCell) ? bodyRows.map((row) => readNameCell(row[columnIndex] ?? '')) : [],
   );
+  // In "姓名, 张三, 李四" the names are beside the label, so the row is not a header.
+  const isTransposed =
+    header.some(isTypicalName) && !entries.some((entry) => entry.names.some(isTypicalName));
+  return isTransposed ? null : entries;
 }
 
 /** Returns the student name cells of a delimited or space-aligned table, or null if it has no header row. */

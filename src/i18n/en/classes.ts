@@ -120,8 +120,8 @@ export const classes: Translation<typeof source> = {
     noNames: "No names were found. Paste the column of pupils' names, or type one a line.",
     duplicates:
       'Listed more than once and counted once: {{names}}. For namesakes add a mark, such as 王子涵(大).',
-    skipped: '{{count}} lines skipped. Check that no child is among them.',
-    skipped_one: '{{count}} line skipped. Check that it is not a child.',
+    skipped: '{{count}} entries skipped. Check that no child is among them.',
+    skipped_one: '{{count}} entry skipped. Check that it is not a child.',
     save: 'Confirm list',
     edit: 'Edit list',
     clear: 'Clear list',

@@ -121,7 +121,7 @@ export const classes = {
     preview: '识别出 {{count}} 个姓名',
     noNames: '没有识别出姓名。请粘贴学生姓名那一列，或者一行写一个。',
     duplicates: '{{names}}出现了不止一次，只算一人。如果是同名的孩子，请加上标记，例如“王子涵(大)”。',
-    skipped: '跳过了 {{count}} 行，请看看有没有漏掉的孩子',
+    skipped: '跳过了 {{count}} 处，请看看有没有漏掉的孩子',
     save: '确认名单',
     edit: '修改名单',
     clear: '清空名单',
