@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { parseSyllable } from '../../domain/library/pinyin';
-import { Button } from '../ui/Button';
 import { ChipGroup } from '../ui/ChipGroup';
 import { Field } from '../ui/Field';
 import { TextField } from '../ui/TextField';
@@ -14,21 +13,21 @@ interface ReadingEditorProps {
   onChange: (reading: string) => void;
 }
 
-/** Picks one of a character's dictionary readings, or takes a typed one. */
+/** An initial such as "zh" is the start of a syllable, so it is not yet reported as invalid. */
+const INCOMPLETE_SYLLABLE = /^[a-z]?h?$/i;
+
+/** Picks one of a character's dictionary readings. A typed reading applies as soon as it is a valid syllable. */
 export function ReadingEditor({ char, reading, alternatives, onChange }: ReadingEditorProps) {
   const { t } = useTranslation();
   const [initialReading] = useState(reading);
   const [typedText, setTypedText] = useState('');
-  const [rejectedText, setRejectedText] = useState<string | null>(null);
   const label = t('publish.pinyin.readings', { char });
   const readings = [...new Set([initialReading, ...alternatives, reading])].filter(Boolean);
+  const isInvalid = parseSyllable(typedText) === null && !INCOMPLETE_SYLLABLE.test(typedText);
 
-  function applyTypedReading() {
-    const syllable = parseSyllable(typedText);
-    if (syllable === null) return setRejectedText(typedText);
-    onChange(syllable);
-    setTypedText('');
-    setRejectedText(null);
+  function changeTypedText(text: string) {
+    setTypedText(text);
+    onChange(parseSyllable(text) ?? initialReading);
   }
 
   return (
@@ -46,14 +45,11 @@ export function ReadingEditor({ char, reading, alternatives, onChange }: Reading
         label={t('publish.pinyin.custom')}
         placeholder={t('publish.pinyin.placeholder')}
         value={typedText}
-        onChangeText={setTypedText}
-        onSubmitEditing={applyTypedReading}
+        onChangeText={changeTypedText}
+        keyboardType="ascii-capable"
         autoCapitalize="none"
         autoCorrect={false}
-        error={typedText === rejectedText ? t('publish.pinyin.invalid') : null}
-        trailing={
-          <Button variant="text" size="small" label={t('publish.pinyin.apply')} onPress={applyTypedReading} />
-        }
+        error={isInvalid ? t('publish.pinyin.invalid') : null}
       />
     </>
   );

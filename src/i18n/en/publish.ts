@@ -49,7 +49,6 @@ export const publish: Translation<typeof source> = {
     readings: 'Readings of {{char}}',
     custom: 'Another reading',
     placeholder: 'xiá or xia2',
-    apply: 'Apply',
     invalid: 'Type one syllable. A digit from 1 to 4 can stand for the tone.',
   },
   handwriting: {

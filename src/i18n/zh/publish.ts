@@ -38,7 +38,6 @@ export const publish = {
     readings: '“{{char}}”的读音',
     custom: '其他读音',
     placeholder: '如 xiá 或 xia2',
-    apply: '使用',
     invalid: '请输入一个音节，声调可以用数字 1–4 表示。',
   },
   handwriting: {
