@@ -13,7 +13,15 @@ const ESM_PACKAGES = [
 
 const nodeProject = {
   testEnvironment: 'node',
-  transform: { '\\.ts$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }] },
+  transform: {
+    '\\.ts$': [
+      'babel-jest',
+      {
+        caller: { name: 'metro', platform: 'web', isServer: true },
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+      },
+    ],
+  },
   modulePathIgnorePatterns: ['<rootDir>/(\\.cache|\\.dev-data|dist)/'],
 };
 
