@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Circle } from 'react-native-progress';
+import Svg, { Circle, G } from 'react-native-svg';
 
 import { layout } from '../../theme/layout';
 import { colors } from '../../theme/tokens';
@@ -18,6 +18,7 @@ interface ProgressRingProps {
   children?: ReactNode;
 }
 
+/** Drawn directly, because the circle of react-native-progress logs a React DOM error in a browser. */
 export function ProgressRing({
   progress,
   label,
@@ -25,19 +26,24 @@ export function ProgressRing({
   color = colors.primary,
   children,
 }: ProgressRingProps) {
+  const thickness = Math.min(MAX_THICKNESS, Math.round(size / 11));
+  const radius = (size - thickness) / 2;
+  const circumference = 2 * Math.PI * radius;
   return (
     <View {...getProgressAccessibility(label, progress)} style={{ width: size, height: size }}>
-      <Circle
-        animated={false}
-        progress={progress}
-        size={size}
-        thickness={Math.min(MAX_THICKNESS, Math.round(size / 11))}
-        borderWidth={0}
-        strokeCap={progress > 0 ? 'round' : 'butt'}
-        color={color}
-        unfilledColor={colors.track}
-        fill="none"
-      />
+      <Svg width={size} height={size}>
+        <G transform={`translate(${size / 2} ${size / 2}) rotate(-90)`} fill="none" strokeWidth={thickness}>
+          <Circle r={radius} stroke={colors.track} />
+          {progress > 0 && (
+            <Circle
+              r={radius}
+              stroke={color}
+              strokeLinecap="round"
+              strokeDasharray={[progress * circumference, circumference]}
+            />
+          )}
+        </G>
+      </Svg>
       <View style={[StyleSheet.absoluteFill, layout.centered]}>{children}</View>
     </View>
   );
