@@ -44,7 +44,8 @@ const SPEECH_RECORDING_OPTIONS: RecordingOptions = {
   isMeteringEnabled: true,
   android: { outputFormat: 'mpeg4', audioEncoder: 'aac' },
   ios: { outputFormat: IOSOutputFormat.MPEG4AAC, audioQuality: AudioQuality.HIGH },
-  web: { mimeType: 'audio/webm', bitsPerSecond: 48_000 },
+  // No `bitsPerSecond`: MediaRecorder gives audio only a tenth of it. `bitRate` applies instead.
+  web: { mimeType: 'audio/webm' },
 };
 
 export async function getMicrophonePermission(): Promise<MicrophonePermission> {

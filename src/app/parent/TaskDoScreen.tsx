@@ -2,7 +2,7 @@ import { BookView } from '../../components/work/BookView';
 import { HandwritingView } from '../../components/work/HandwritingView';
 import { ReadAloudView } from '../../components/work/ReadAloudView';
 import { UnavailableTask } from '../../components/work/UnavailableTask';
-import { getAssignmentId, type Assignment } from '../../domain/assignments';
+import type { Assignment } from '../../domain/assignments';
 import { useAssignment } from '../../hooks/useAssignment';
 import { useAssignmentWork } from '../../hooks/useAssignmentWork';
 import { useNow } from '../../hooks/useNow';
@@ -28,6 +28,5 @@ export function TaskDoScreen({ route }: ScreenProps<'TaskDo'>) {
   const live = useAssignment(taskId, studentId);
   const assignment = getLiveData(live);
   if (!assignment) return <UnavailableTask taskId={taskId} studentId={studentId} live={live} />;
-  // A notification can change the params of the open screen; the key resets the recorder and the form.
-  return <TaskView key={getAssignmentId(assignment)} assignment={assignment} />;
+  return <TaskView assignment={assignment} />;
 }
