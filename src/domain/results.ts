@@ -2,6 +2,7 @@ import { TASK_TYPES, type Flower, type Report, type Submission, type TaskType } 
 import { findCountedReport, type ScoredReport } from './reports';
 import { groupBy } from './statistics/aggregates';
 import type { Attempt } from './statistics/studentWork';
+import type { EpochMs } from './time';
 
 const MIN_TREND_LENGTH = 2;
 const MAX_TREND_LENGTH = 5;
@@ -49,6 +50,11 @@ export function findPreviousReport(attempts: readonly Attempt[], attemptNumber: 
   return findCountedReport(
     attempts.flatMap(({ report }) => (report && report.attempt < attemptNumber ? report : [])),
   );
+}
+
+/** A book's AI score changes with each daily log until the task ends. A teacher's score is final. */
+export function isProvisionalScore({ teacherScore, logSummary }: Report, now: EpochMs): boolean {
+  return teacherScore === null && logSummary !== null && now < logSummary.finalAt;
 }
 
 export interface ScoreTrend {

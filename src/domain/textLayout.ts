@@ -3,6 +3,7 @@ import { tokenizeText } from './text';
 const OPENING_PUNCTUATION = /^[\p{Ps}\p{Pi}]$/u;
 const PUNCTUATION_OR_SPACE = /^[\p{P}\s～]$/u;
 const CLAUSE_TERMINATOR = /[，。！？；：,.!?;:\s]/u;
+const HALF_WIDTH_CHARACTER = /[ “”‘’]/u;
 /** A longer run of letters is split, so that it always fits a row. */
 const LATIN_WORD = /^\p{Script=Latin}{1,10}$/u;
 const LATIN_LETTER_COLUMNS = 0.42;
@@ -40,9 +41,8 @@ function listIndexes(cells: readonly TextCell[]): number[] {
 function splitLines(text: string): TextCell[][] {
   let line: TextCell[] = [];
   const lines = [line];
-  for (const { char, index } of tokenizeText(
-    text.trim().replace(/\s+/gu, (gap) => (gap.includes('\n') ? '\n' : ' ')),
-  )) {
+  const compactText = text.trim().replace(/\s+/gu, (whitespace) => (whitespace.includes('\n') ? '\n' : ' '));
+  for (const { char, index } of tokenizeText(compactText)) {
     const previous = line.at(-1);
     if (char === '\n') {
       line = [];
@@ -51,7 +51,7 @@ function splitLines(text: string): TextCell[][] {
       previous.text += char;
       previous.columnSpan = Math.ceil(previous.text.length * LATIN_LETTER_COLUMNS);
     } else {
-      line.push({ text: char, index, columnSpan: char === ' ' ? 0.5 : 1 });
+      line.push({ text: char, index, columnSpan: HALF_WIDTH_CHARACTER.test(char) ? 0.5 : 1 });
     }
   }
   return lines;
@@ -82,10 +82,13 @@ function splitClauses(line: readonly TextCell[]): TextCell[][] {
   return clauses;
 }
 
-/** Fills rows greedily without splitting a group. */
+/** Fills rows greedily. Only a group that is wider than a row is split. */
 function packRows(groups: readonly TextCell[][], columnCount: number): TextCell[][] {
   const rows: TextCell[][] = [];
-  for (const group of groups) {
+  const fittingGroups = groups.flatMap((group) =>
+    countColumns(group) > columnCount ? group.map((cell) => [cell]) : [group],
+  );
+  for (const group of fittingGroups) {
     const row = rows.at(-1);
     if (row && countColumns(row) + countColumns(group) <= columnCount) row.push(...group);
     else rows.push([...group]);

@@ -48,7 +48,7 @@ export function PlayerControls({ player, showRate = false, onRetry }: PlayerCont
         size={48}
         icon={player.isPlaying ? 'pause' : 'play'}
         label={t(player.isPlaying ? 'common.player.pause' : 'common.player.play')}
-        disabled={!player.isLoaded}
+        loading={!player.isLoaded}
         onPress={player.isPlaying ? player.pause : player.play}
       />
       <View style={layout.fill}>

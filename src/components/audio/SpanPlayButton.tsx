@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePlayer } from '../../device/player';
 import type { AudioSpan } from '../../domain/audioSpans';
-import { formatError } from '../../i18n/format';
+import { useSnackbarAction } from '../../hooks/useSnackbarAction';
 import { getMediaStore } from '../../services/mediaService';
 import { IconButton } from '../ui/IconButton';
 import { useSnackbar } from '../ui/SnackbarProvider';
@@ -21,13 +21,9 @@ export function SpanPlayButton({ mediaKey, span, label }: SpanPlayButtonProps) {
   const showSnackbar = useSnackbar();
   const [source, setSource] = useState<{ mediaKey: string; url: string } | null>(null);
 
-  async function loadSource() {
-    try {
-      setSource({ mediaKey, url: await getMediaStore().getUrl(mediaKey) });
-    } catch (error) {
-      showSnackbar(formatError(error));
-    }
-  }
+  const loadSource = useSnackbarAction(async () =>
+    setSource({ mediaKey, url: await getMediaStore().getUrl(mediaKey) }),
+  );
 
   function handleFailure() {
     setSource(null);
@@ -35,7 +31,15 @@ export function SpanPlayButton({ mediaKey, span, label }: SpanPlayButtonProps) {
   }
 
   if (source?.mediaKey !== mediaKey)
-    return <IconButton icon="volume-2" variant="tinted" label={label} onPress={loadSource} />;
+    return (
+      <IconButton
+        icon="volume-2"
+        variant="tinted"
+        label={label}
+        loading={loadSource.isPending}
+        onPress={loadSource.run}
+      />
+    );
   return <LoadedSpanButton url={source.url} span={span} label={label} onFailure={handleFailure} />;
 }
 

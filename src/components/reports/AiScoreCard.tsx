@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getScoreBand } from '../../domain/bands';
 import type { BookSubScores, HandwritingSubScores, ReadingSubScores, Report } from '../../domain/entities';
+import { isProvisionalScore } from '../../domain/results';
 import { useNow } from '../../hooks/useNow';
 import { formatDateTime } from '../../i18n/format';
 import { layout } from '../../theme/layout';
@@ -38,7 +39,7 @@ export function AiScoreCard({ report }: { report: Report }) {
 
   const band = getScoreBand(aiScore);
   const isOverridden = report.teacherScore !== null;
-  const isProvisional = !isOverridden && logSummary !== null && now < logSummary.finalAt;
+  const isProvisional = isProvisionalScore(report, now);
   // A provisional score still counts future days as unmet, so its band would mislead.
   const showsBand = !isOverridden && !isProvisional;
   const color = showsBand ? bandTints[band].foreground : colors.textOnTint;
@@ -68,7 +69,7 @@ export function AiScoreCard({ report }: { report: Report }) {
           <Text variant="small">{report.comment}</Text>
         </View>
       )}
-      {isProvisional && (
+      {isProvisional && logSummary && (
         <Notice
           tone="info"
           icon="clock"

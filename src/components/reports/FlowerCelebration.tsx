@@ -38,7 +38,7 @@ function CelebrationBanner({ studentName, taskTitle }: { studentName: string; ta
   }, [title]);
 
   return (
-    <View role="status" style={[styles.overlay, { top: insets.top + space.xl }]}>
+    <View role="status" style={[styles.overlay, { top: insets.top + space.sm }]}>
       <Entrance riseDistance={-space.xl} style={styles.banner}>
         <FlowerBurst />
         <View style={layout.fill}>
@@ -55,7 +55,7 @@ function CelebrationBanner({ studentName, taskTitle }: { studentName: string; ta
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', left: space.gutter, right: space.gutter, pointerEvents: 'none' },
+  overlay: { position: 'absolute', left: space.md, right: space.md, pointerEvents: 'none' },
   banner: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -7,7 +7,7 @@ import type { Report } from '../../domain/entities';
 import { collectMarkIndexes, READING_MARK_KINDS } from '../../domain/readingFeedback';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { layout } from '../../theme/layout';
-import { markTints } from '../../theme/tokens';
+import { colors, markTints, space } from '../../theme/tokens';
 import type { CharacterMark } from '../text/characterMark';
 import { ReadingText } from '../text/ReadingText';
 import { Badge } from '../ui/Badge';
@@ -68,7 +68,8 @@ export function MarkedText({ report, followsActiveIndex, ...textProps }: MarkedT
         nestedScrollEnabled
         persistentScrollbar
         bounces={false}
-        style={{ maxHeight }}
+        style={[styles.page, { maxHeight }]}
+        contentContainerStyle={styles.pageContent}
       >
         <ReadingText
           {...textProps}
@@ -88,5 +89,14 @@ export function MarkedText({ report, followsActiveIndex, ...textProps }: MarkedT
 }
 
 const styles = StyleSheet.create({
+  // Spans the card's padding, so the text keeps the card's full content width.
+  page: {
+    marginHorizontal: -space.lg,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.paper,
+  },
+  pageContent: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.sm },
   legend: { justifyContent: 'center' },
 });

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import type { Student } from '../../domain/entities';
-import { listScoreTrends, type FamilyResult } from '../../domain/results';
+import { isProvisionalScore, listScoreTrends, type FamilyResult } from '../../domain/results';
 import { getAttemptState } from '../../domain/statistics/studentWork';
+import type { EpochMs } from '../../domain/time';
 import { useFamilyResults } from '../../hooks/useFamilyResults';
+import { useNow } from '../../hooks/useNow';
 import { formatRelativeDate } from '../../i18n/format';
 import { layout } from '../../theme/layout';
 import { colors } from '../../theme/tokens';
@@ -26,6 +28,7 @@ interface ResultListProps {
 
 export function ResultList({ student, onOpenTasks }: ResultListProps) {
   const { t } = useTranslation();
+  const now = useNow();
   const paging = useFamilyResults(student);
   const emptyState = (
     <EmptyState
@@ -43,7 +46,7 @@ export function ResultList({ student, onOpenTasks }: ResultListProps) {
           <FlatList
             data={results}
             keyExtractor={(result) => result.taskId}
-            renderItem={({ item }) => <ResultRow result={item} />}
+            renderItem={({ item }) => <ResultRow result={item} now={now} />}
             ListHeaderComponent={trends.length > 0 ? <ScoreTrendCard trends={trends} /> : null}
             ListEmptyComponent={emptyState}
             ListFooterComponent={<PagingFooter {...paging} />}
@@ -55,19 +58,17 @@ export function ResultList({ student, onOpenTasks }: ResultListProps) {
   );
 }
 
-function ResultRow({
-  result: { attempts, latestAttempt, countedReport, hasFlower },
-}: {
-  result: FamilyResult;
-}) {
+function ResultRow({ result, now }: { result: FamilyResult; now: EpochMs }) {
+  const { attempts, latestAttempt, countedReport, hasFlower } = result;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { taskId, studentId, taskTitle, type, submittedAt } = latestAttempt.submission;
   const state = getAttemptState(latestAttempt);
   const scores = attempts.flatMap(({ report }) => report?.finalScore ?? []);
-  const details = [formatRelativeDate(submittedAt)];
+  const details = [formatRelativeDate(submittedAt, now)];
   if (countedReport)
     details.push(t(countedReport.teacherScore === null ? 'common.aiScore' : 'common.teacherScore'));
+  if (countedReport && isProvisionalScore(countedReport, now)) details.push(t('reports.provisional'));
 
   return (
     <ListRow

@@ -10,9 +10,9 @@ import type { TaskOverview } from '../../hooks/useTaskSummary';
 import { layout } from '../../theme/layout';
 import { FlowerToggle } from '../tasks/FlowerToggle';
 import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
 import { useConfirm } from '../ui/ConfirmProvider';
 import { ErrorNotice } from '../ui/ErrorNotice';
-import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { useSnackbar } from '../ui/SnackbarProvider';
 import { AiScoreCard } from './AiScoreCard';
@@ -103,8 +103,7 @@ export function ReviewEditor({
       subtitle={`${task.title} · ${schoolClass.name}`}
       classColor={schoolClass.color}
       actions={
-        <IconButton
-          icon="activity"
+        <Chip
           label={t('reports.review.timeline')}
           onPress={() => navigation.navigate('StudentTimeline', { taskId: task.id, studentId: student.id })}
         />

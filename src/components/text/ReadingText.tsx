@@ -93,7 +93,7 @@ export function ReadingText({
     <View
       ref={containerRef}
       onLayout={(event) => updateWidth(event.nativeEvent.layout.width)}
-      style={styles.rows}
+      style={[styles.rows, pinyin && styles.rowsWithPinyin]}
     >
       {rows.slice(0, rowLimit).map((cells, rowIndex) => (
         <TextRow
@@ -115,4 +115,5 @@ export function ReadingText({
 
 const styles = StyleSheet.create({
   rows: { alignSelf: 'stretch', gap: space.xs },
+  rowsWithPinyin: { gap: space.sm },
 });

@@ -35,7 +35,6 @@ export type ButtonAction = Pick<ButtonProps, 'label' | 'onPress' | 'icon'>;
 
 export function Button({
   label,
-  onPress,
   variant = 'primary',
   size = 'regular',
   icon,
@@ -49,7 +48,6 @@ export function Button({
   return (
     <Touchable
       {...touchableProps}
-      onPress={() => onPress()}
       disabled={disabled || loading}
       aria-busy={loading}
       style={[styles.button, styles[size], styles[variant], disabled && styles.disabled, style]}

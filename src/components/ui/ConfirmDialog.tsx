@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
   dialog: { gap: space.sm, padding: space.xl },
   message: { flexGrow: 0, maxHeight: 260 },
   actions: { marginTop: space.lg, gap: space.md },
-  action: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+  action: { flexGrow: 1, minWidth: '46%', maxWidth: '100%' },
 });

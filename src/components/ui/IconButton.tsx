@@ -1,4 +1,5 @@
 import { useContext } from 'react';
+import { ActivityIndicator } from 'react-native';
 
 import { layout } from '../../theme/layout';
 import { colors, DISABLED_OPACITY, MIN_TARGET_SIZE, solidTint, tones } from '../../theme/tokens';
@@ -19,6 +20,8 @@ interface IconButtonProps {
   variant?: keyof typeof TINTS;
   color?: string;
   size?: number;
+  /** Shows a spinner and ignores presses. */
+  loading?: boolean;
   disabled?: boolean;
 }
 
@@ -29,23 +32,29 @@ export function IconButton({
   variant = 'plain',
   color,
   size = MIN_TARGET_SIZE,
+  loading = false,
   disabled = false,
 }: IconButtonProps) {
   const headerColor = useContext(HeaderColorContext);
   const tint = TINTS[variant];
-  const defaultColor = variant === 'plain' && headerColor ? headerColor : tint.foreground;
+  const iconColor = color ?? (variant === 'plain' && headerColor ? headerColor : tint.foreground);
   return (
     <Touchable
       aria-label={label}
-      onPress={() => onPress()}
-      disabled={disabled}
+      onPress={onPress}
+      disabled={disabled || loading}
+      aria-busy={loading}
       style={[
         layout.centered,
         { width: size, height: size, borderRadius: size / 2, backgroundColor: tint.background },
         disabled && { opacity: DISABLED_OPACITY },
       ]}
     >
-      <Icon name={icon} size={Math.round(size / 2)} color={color ?? defaultColor} />
+      {loading ? (
+        <ActivityIndicator aria-hidden color={iconColor} />
+      ) : (
+        <Icon name={icon} size={Math.round(size / 2)} color={iconColor} />
+      )}
     </Touchable>
   );
 }

@@ -43,7 +43,7 @@ export function Notice({ tone, message, title, icon = TONE_ICONS[tone], action }
           {message}
         </Text>
         {action && (
-          <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <Touchable onPress={action.onPress} style={styles.action}>
             <Text variant="small" bold color={foreground}>
               {action.label}
             </Text>

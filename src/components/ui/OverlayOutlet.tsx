@@ -1,4 +1,5 @@
 import { useEffect, useId } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { useStore } from '../../hooks/useStore';
 import { createStore } from '../../services/store';
@@ -25,8 +26,16 @@ export function OverlayOutlet({ isRoot = false }: { isRoot?: boolean }) {
   if (outletIds.at(-1) !== outletId) return null;
   return (
     <>
-      <Snackbar />
+      <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
+        <View style={styles.layer}>
+          <Snackbar />
+        </View>
+      </KeyboardAvoidingView>
       <ConfirmDialog />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  layer: { flex: 1, pointerEvents: 'box-none' },
+});

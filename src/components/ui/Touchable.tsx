@@ -1,30 +1,48 @@
 import type { ReactNode } from 'react';
-import type { AccessibilityProps, StyleProp, ViewStyle } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { colors } from '../../theme/tokens';
 
-export interface TouchableProps extends AccessibilityProps {
+const RIPPLE = { color: colors.pressed, foreground: true };
+
+interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
+  /** Called without the press event. */
   onPress: () => void;
-  onLongPress?: () => void;
-  disabled?: boolean;
-  hitSlop?: number;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
   children?: ReactNode;
 }
 
-/** The base of every control: a ripple on Android and a highlight on iOS, clipped to the control's shape. */
-export function Touchable({ role = 'button', children, ...touchableProps }: TouchableProps) {
+/** The base of every control: a ripple on Android and a highlight elsewhere, clipped to the control's shape. */
+export function Touchable({ role = 'button', onPress, style, children, ...pressableProps }: TouchableProps) {
   return (
-    <TouchableRipple
-      borderless
+    <Pressable
+      {...pressableProps}
       role={role}
-      rippleColor={colors.pressed}
-      underlayColor={colors.pressed}
-      {...touchableProps}
+      onPress={() => onPress()}
+      android_ripple={RIPPLE}
+      style={[styles.clipped, style]}
     >
-      <>{children}</>
-    </TouchableRipple>
+      {({ pressed }) => (
+        <>
+          {children}
+          {pressed && Platform.OS !== 'android' && (
+            <View style={[StyleSheet.absoluteFill, styles.highlight]} />
+          )}
+        </>
+      )}
+    </Pressable>
   );
 }
+
+const styles = StyleSheet.create({
+  clipped: { overflow: 'hidden' },
+  highlight: { backgroundColor: colors.pressed, pointerEvents: 'none' },
+});

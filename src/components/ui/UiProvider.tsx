@@ -1,12 +1,9 @@
 import type { ComponentProps, PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
-import { layout } from '../../theme/layout';
 import { paperTheme } from '../../theme/paperTheme';
-import { colors } from '../../theme/tokens';
+import { AppFrame } from './AppFrame';
 import { ConfirmProvider } from './ConfirmProvider';
-import { FontProvider } from './FontProvider';
 import { Icon, type IconName } from './Icon';
 import { OverlayOutlet } from './OverlayOutlet';
 import { SnackbarProvider } from './SnackbarProvider';
@@ -15,25 +12,21 @@ const paperSettings: ComponentProps<typeof PaperProvider>['settings'] = {
   icon: ({ name, size, color }) => <Icon name={name as IconName} size={size} color={color} />,
 };
 
-/** Requires a `SafeAreaProvider` ancestor. */
+/**
+ * Provides Paper's theme, the dialog and the snackbar. Paper bundles a large icon table, so the sign-in
+ * screen stays outside this provider and uses only parts that do not import Paper.
+ */
 export function UiProvider({ children }: PropsWithChildren) {
   return (
-    <FontProvider>
+    <AppFrame>
       <PaperProvider theme={paperTheme} settings={paperSettings}>
         <ConfirmProvider>
           <SnackbarProvider>
-            <View style={styles.window}>
-              <View style={[layout.column, styles.page]}>{children}</View>
-              <OverlayOutlet isRoot />
-            </View>
+            {children}
+            <OverlayOutlet isRoot />
           </SnackbarProvider>
         </ConfirmProvider>
       </PaperProvider>
-    </FontProvider>
+    </AppFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  window: { flex: 1, backgroundColor: colors.window },
-  page: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
-});
