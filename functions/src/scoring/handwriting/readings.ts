@@ -1,0 +1,112 @@
+import { fitModelForm, type FormFit } from './fitModelForm';
+import { createTile, cropGlyph, cropRegion } from './glyphImage';
+import { isThinGlyph, type Glyph } from './glyphs';
+import { loadModelForm } from './modelForm';
+import type { Page } from './page';
+import { TILE_SIZE, type Recognition, type Recognizer } from './recognizer';
+import { getHeight, getWidth } from './rectangle';
+import { extractSkeleton } from './skeleton';
+
+export interface ReadingContext {
+  recognizer: Recognizer;
+  page: Page;
+  /** Clockwise degrees that make the writing upright. */
+  rotation: number;
+  targets: readonly string[];
+}
+
+/** A glyph taken as one particular character. */
+export interface Sample {
+  glyph: Glyph;
+  char: string;
+  /** The recognizer's probability of `char`. */
+  confidence: number;
+  /** Null when the character has no stroke data. */
+  fit: FormFit | null;
+}
+
+/** The characters that one glyph may be. */
+export interface Reading {
+  glyph: Glyph;
+  /** Likeliest first. */
+  candidates: Sample[];
+  isPinyin: boolean;
+}
+
+export const HIGH_CONFIDENCE = 0.85;
+/** Below these probabilities, a character is not worth comparing with its model form. */
+const MIN_PROBABILITY = { target: 0.002, other: 0.08 };
+const THIN_GLYPH_CONFIDENCE = 0.9;
+const MIN_PINYIN_LETTER_COUNT = 1.2;
+/** The long side of the crop within a tile, in pixels. A region has a margin of its own. */
+const INK_SIZE = { glyph: 38, region: 42 };
+
+export function recognizeGlyphs(
+  { recognizer, page, rotation }: ReadingContext,
+  glyphs: readonly Glyph[],
+): Promise<Recognition[]> {
+  return recognizer.readTiles(
+    createTile(cropGlyph(glyph, page.ink, rotation), TILE_SIZE, INK_SIZE.glyph)),
+  );
+}
+
+/** The uncleaned region keeps a faint stroke, or one that was taken for a rule. */
+function recognizeRegions({ recognizer, page, rotation }: ReadingContext, glyphs: readonly Glyph[]) {
+  return recognizer.readTiles(
+    glyphs.map((glyph) => createTile(cropRegion(glyph, page.density, rotation), TILE_SIZE, INK_SIZE.region)),
+  );
+}
+
+function averageProbabilities(recognitions: readonly Recognition[]): Map<string, number> {
+  const averages = new Map<string, number>();
+  for (const [char, probability] of recognitions.flatMap(({ probabilities }) => [...probabilities])) {
+    averages.set(char, (averages.get(char) ?? 0) + probability / recognitions.length);
+  }
+  return averages;
+}
+
+/** Compares `glyph` with the model form of each character in `probabilities`. */
+export function createSamples({ page, rotation }: ReadingContext, glyph: Glyph, probabilities: [string, number][]): Sample[] {
+  if (probabilities.length === 0) return [];
+  const skeleton = extractSkeleton(cropGlyph(glyph, page.ink, rotation));
+  if (skeleton.length === 0) return [];
+  return probabilities.map(([char, confidence]) => {
+    const form = loadModelForm(char);
+    return { glyph, char, confidence, fit: form && fitModelForm(form, skeleton) };
+  });
+}
+
+function createReading(context: ReadingContext, glyph: Glyph, recognitions: Recognition[]): Reading {
+  const probabilities = [...averageProbabilities(recognitions)]
+    .filter(([char, probability]) => probability >= MIN_PROBABILITY[context.targets.includes(char) ? 'target' : 'other'])
+    .sort((a, b) => b[1] - a[1]);
+  const isPinyin = recognitions.every(({ letterCount }) => letterCount >= MIN_PINYIN_LETTER_COUNT);
+  return { glyph, candidates: isPinyin ? [] : createSamples(context, glyph, probabilities), isPinyin };
+}
+
+/** The recognizer reads a line of any direction as 一, so a thin glyph is judged by its direction alone. */
+function readThinGlyph(context: ReadingContext, glyph: Glyph): Reading {
+  const isWide = getWidth(glyph.bounds) > getHeight(glyph.bounds);
+  const isLevel = isWide === (context.rotation % 180 === 0);
+  const candidates = isLevel ? createSamples(context, glyph, [['一', THIN_GLYPH_CONFIDENCE]]) : [];
+  return { glyph, candidates, isPinyin: false };
+}
+
+/** Reads each glyph's own ink. A doubtful result is averaged with a second reading, of the uncleaned region. */
+export async function readGlyphs(context: ReadingContext, glyphs: readonly Glyph[]): Promise<Reading[]> {
+  const isConclusive = ({ probabilities, letterCount }: Recognition) =>
+    letterCount >= MIN_PINYIN_LETTER_COUNT ||
+    context.targets.some((target) => (probabilities.get(target) ?? 0) >= 0.97);
+
+  const solidGlyphs = glyphs.filter((glyph) => !isThinGlyph(glyph));
+  const firstResults = await recognizeGlyphs(context, solidGlyphs);
+  const entries = solidGlyphs.map((glyph, index) => ({ glyph, recognitions: firstResults.slice(index, index + 1) }));
+  const doubtfulEntries = entries.filter(({ recognitions }) => !recognitions.some(isConclusive));
+  const secondResults = await recognizeRegions(context, doubtfulEntries.map(({ glyph }) => glyph));
+  secondResults.forEach((recognition, index) => doubtfulEntries[index]?.recognitions.push(recognition));
+
+  return [
+    ...entries.map(({ glyph, recognitions }) => createReading(context, glyph, recognitions)),
+    ...glyphs.filter(isThinGlyph).map((glyph) => readThinGlyph(context, glyph)),
+  ];
+}
