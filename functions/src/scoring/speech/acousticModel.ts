@@ -70,17 +70,24 @@ async function loadAcousticModel(files: SpeechModelFiles): Promise<AcousticModel
   };
 }
 
-/** Concatenates neighbouring filterbank frames at a lower frame rate, and normalises mean and variance. */
+/**
+ * Concatenates neighbouring filterbank frames at a lower frame rate, and normalises mean and variance.
+ * Windows are centred, and repeat the first or last frame where they extend past the input.
+ */
 function stackFrames(filterbank: Float32Array, metadata: ModelMetadata): Float32Array {
+  const { lfr_window_size: windowSize, lfr_window_shift: windowShift } = metadata;
   const { neg_mean: negativeMean, inv_stddev: inverseDeviation } = metadata;
-  const width = metadata.lfr_window_size * MEL_BIN_COUNT;
-  const stride = metadata.lfr_window_shift * MEL_BIN_COUNT;
-  const frameCount = Math.max(0, Math.floor((filterbank.length - width) / stride) + 1);
-  const features = new Float32Array(frameCount * width);
-  for (let frame = 0; frame < frameCount; frame++) {
-    for (let index = 0; index < width; index++) {
-      features[frame * width + index] =
-        (filterbank[frame * stride + index]! + negativeMean[index]!) * inverseDeviation[index]!;
+  const inputCount = filterbank.length / MEL_BIN_COUNT;
+  const features = new Float32Array(Math.ceil(inputCount / windowShift) * windowSize * MEL_BIN_COUNT);
+  let outputIndex = 0;
+  for (let center = 0; center < inputCount; center += windowShift) {
+    for (let slot = 0; slot < windowSize; slot++) {
+      const frame = Math.min(Math.max(center + slot - ((windowSize - 1) >> 1), 0), inputCount - 1);
+      for (let bin = 0; bin < MEL_BIN_COUNT; bin++) {
+        const column = slot * MEL_BIN_COUNT + bin;
+        features[outputIndex++] =
+          (filterbank[frame * MEL_BIN_COUNT + bin]! + negativeMean[column]!) * inverseDeviation[column]!;
+      }
     }
   }
   return features;

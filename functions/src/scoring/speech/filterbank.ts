@@ -1,6 +1,5 @@
-import FFT from 'fft.js';
-
 import { SAMPLE_RATE } from '../audio/samples';
+import { computePowerSpectrum, FFT_SIZE, SPECTRUM_SIZE } from './powerSpectrum';
 
 // Kaldi's log mel filterbank: 25 ms Hamming window, mean removed, pre-emphasis 0.97, no dither.
 
@@ -9,14 +8,11 @@ export const MEL_BIN_COUNT = 80;
 export const STANDARD_FRAME_SHIFT = 160;
 
 const FRAME_LENGTH = 400;
-const FFT_SIZE = 512;
-const SPECTRUM_SIZE = FFT_SIZE / 2;
 const PRE_EMPHASIS = 0.97;
 const LOW_FREQUENCY = 20;
 const NYQUIST_FREQUENCY = SAMPLE_RATE / 2;
 const MIN_ENERGY = 2 ** -23;
 
-const fft = new FFT(FFT_SIZE);
 const hammingWindow = Float64Array.from(
   { length: FRAME_LENGTH },
   (_, index) => 0.54 - 0.46 * Math.cos((2 * Math.PI * index) / (FRAME_LENGTH - 1)),
@@ -59,17 +55,11 @@ export function computeFilterbank(samples: Int16Array, frameShift: number, warp:
   const frameCount = Math.max(0, Math.floor((samples.length - FRAME_LENGTH) / frameShift) + 1);
   const features = new Float32Array(frameCount * MEL_BIN_COUNT);
   const windowed = new Float64Array(FFT_SIZE);
-  const spectrum = new Float64Array(2 * FFT_SIZE);
   const power = new Float64Array(SPECTRUM_SIZE);
 
   for (let frame = 0; frame < frameCount; frame++) {
     windowFrame(samples, frame * frameShift, windowed);
-    fft.realTransform(spectrum, windowed);
-    for (let bin = 0; bin < SPECTRUM_SIZE; bin++) {
-      const real = spectrum[2 * bin]!;
-      const imaginary = spectrum[2 * bin + 1]!;
-      power[bin] = real * real + imaginary * imaginary;
-    }
+    computePowerSpectrum(windowed, power);
     for (let index = 0; index < MEL_BIN_COUNT; index++) {
       const { firstBin, weights } = filters[index]!;
       let energy = 0;
@@ -91,4 +81,5 @@ function windowFrame(samples: Int16Array, start: number, output: Float64Array): 
     output[offset] = (current - PRE_EMPHASIS * previous) * hammingWindow[offset]!;
     previous = current;
   }
+  output.fill(0, FRAME_LENGTH);
 }
