@@ -37,7 +37,7 @@ export function createFunctions(ports: Ports, settings: FunctionSettings) {
   const { region, secrets, getSmsCodeSecret, appLinkBase } = settings;
   const context = createContext({ app: initializeApp(), ports, getSmsCodeSecret });
   const callables = Object.fromEntries(
-    CALL_NAMES.map((name) => [name, createCallable(context, name, { region, secrets })]),
+    CALL_NAMES.map((name) => [name, createCallable(context, name, { region, secrets, memory: '512MiB' })]),
   ) as Record<CallName, ReturnType<typeof createCallable>>;
 
   return {

@@ -44,6 +44,8 @@ export interface Media extends Partial<WorkOwnership> {
   state: 'pending' | 'attached' | 'discarded';
   /** Null once attached. */
   expiresAt: EpochMs | null;
+  /** See `pickShard`. */
+  shard: number;
 }
 
 /** A submission has at most one job. Creating the document triggers `runScoringJob`. */
@@ -55,6 +57,8 @@ export interface ScoringJob extends WorkOwnership {
   runCount: number;
   /** When the tick takes over: the delivery timeout, the end of the lease, or the retry time, by `state`. */
   dueAt: EpochMs;
+  /** See `pickShard`. */
+  shard: number;
 }
 
 /** Document id: an HMAC of the phone number. */

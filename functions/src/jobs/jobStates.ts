@@ -5,6 +5,7 @@ import type { FailureReason } from '../../../src/domain/entities';
 import type { ServerContext } from '../context';
 import type { ScoringJob } from '../database/documents';
 import { listDocuments } from '../database/queries';
+import { pickShard } from '../database/shards';
 import { readDocuments, runTransaction, updateDocument } from '../database/transactions';
 import { deriveSubmissionState } from '../submissions/reports';
 
@@ -18,10 +19,15 @@ const RETRY_DELAYS_MS = [MINUTE_MS, 2 * MINUTE_MS, 4 * MINUTE_MS];
 export function enqueueJob(
   context: ServerContext,
   transaction: Transaction,
-  job: Omit<ScoringJob, 'state' | 'dueAt'>,
+  job: Omit<ScoringJob, 'state' | 'dueAt' | 'shard'>,
 ): void {
   const dueAt = context.now() + DELIVERY_TIMEOUT_MS;
-  transaction.create(context.collections.scoringJobs.doc(job.id), { ...job, state: 'queued', dueAt });
+  transaction.create(context.collections.scoringJobs.doc(job.id), {
+    ...job,
+    state: 'queued',
+    dueAt,
+    shard: pickShard(),
+  });
 }
 
 /**

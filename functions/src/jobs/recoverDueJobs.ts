@@ -1,7 +1,6 @@
-import { Timestamp } from 'firebase-admin/firestore';
-
 import type { ServerContext } from '../context';
 import { visitDocuments } from '../database/queries';
+import { selectDueInAllShards } from '../database/shards';
 import { readDocuments, runTransaction } from '../database/transactions';
 import { enqueueJob, failJob, markSubmissionFailed } from './jobStates';
 
@@ -29,6 +28,6 @@ function recoverJob(context: ServerContext, jobId: string): Promise<void> {
 
 /** Fails the jobs whose lease has expired, and enqueues again those that are due a retry or were not delivered. */
 export function recoverDueJobs(context: ServerContext): Promise<void> {
-  const dueJobs = context.collections.scoringJobs.where('dueAt', '<=', Timestamp.fromMillis(context.now()));
+  const dueJobs = selectDueInAllShards(context.collections.scoringJobs, 'dueAt', context.now());
   return visitDocuments(dueJobs, ({ id }) => recoverJob(context, id));
 }

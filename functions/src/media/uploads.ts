@@ -1,4 +1,3 @@
-import { Timestamp } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 
 import { DAY_MS } from '../../../src/domain/durations';
@@ -7,6 +6,7 @@ import { LIMITS } from '../../../src/domain/limits';
 import { PHOTO_CONTENT_TYPE } from '../../../src/domain/media';
 import { requireMediaStore, type CallHandler, type ServerContext } from '../context';
 import { getDocument, listDocuments, visitDocuments } from '../database/queries';
+import { pickShard, selectDueInAllShards } from '../database/shards';
 import { readDocuments, runTransaction, updateDocument } from '../database/transactions';
 import { assertOwnedByParent } from '../guards';
 
@@ -33,6 +33,7 @@ export const createUpload: CallHandler<'createUpload'> = async (
     byteCount,
     state: 'pending',
     expiresAt: now + PENDING_UPLOAD_LIFETIME_MS,
+    shard: pickShard(),
   });
   const expiresAt = now + LIMITS.mediaUrlLifetimeMs;
   return { key, target: await mediaStore.createUploadTarget(key, { contentType, byteCount, expiresAt }) };
@@ -74,11 +75,7 @@ export async function deleteMedia(context: ServerContext, key: string): Promise<
 }
 
 export function purgeExpiredUploads(context: ServerContext): Promise<void> {
-  const expiredUploads = context.collections.media.where(
-    'expiresAt',
-    '<=',
-    Timestamp.fromMillis(context.now()),
-  );
+  const expiredUploads = selectDueInAllShards(context.collections.media, 'expiresAt', context.now());
   return visitDocuments(expiredUploads, async ({ id }) => {
     if (await markDiscarded(context, id)) await deleteMedia(context, id);
   });

@@ -1,13 +1,19 @@
 import { getDistinctIdeographs } from '../../../src/domain/input/freeText';
 import { countCodePoints, tokenizeText } from '../../../src/domain/text';
+import { memoizeAsync } from '../scoring/memoize';
 import { spellOutDigits } from './numerals';
 
 // pinyin-pro and opencc-js build large dictionaries when loaded, so they are imported on first use.
 
+const loadConverter = memoizeAsync(async () => {
+  const { Converter } = await import('opencc-js/t2cn');
+  return Converter({ from: 't', to: 'cn' });
+});
+
 /** pinyin-pro's phrase dictionary has simplified characters only. The conversion preserves the length. */
 async function simplifyText(text: string): Promise<string> {
-  const { Converter } = await import('opencc-js/t2cn');
-  return Converter({ from: 't', to: 'cn' })(text);
+  const convertText = await loadConverter();
+  return convertText(text);
 }
 
 /** Returns one reading per scored character of `text`, in the format of `ReadAloudTask.pinyin`. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { CLASS_COLORS, CONSENT_VERSION, type ClassColor } from '../entities';
+import { AppError } from '../errors';
 import { parseInviteCode } from '../input/inviteCode';
 import { parseChildName } from '../input/names';
 import { LIMITS } from '../limits';
@@ -8,6 +9,9 @@ import { createIntegerField, createParsedField, idField } from './fields';
 
 const childNameField = createParsedField(parseChildName);
 const inviteCodeField = createParsedField(parseInviteCode);
+const nameListField = z.array(childNameField).refine((names) => names.length <= LIMITS.maxStudentsPerClass, {
+  params: { error: new AppError('name-list-too-long', { max: LIMITS.maxStudentsPerClass }) },
+});
 
 export const classRequests = {
   createClass: z.strictObject({
@@ -20,7 +24,7 @@ export const classRequests = {
   updateClass: z.strictObject({
     classId: idField,
     inviteActive: z.boolean().nullish(),
-    expectedNames: z.array(childNameField).max(LIMITS.maxStudentsPerClass).nullish(),
+    expectedNames: nameListField.nullish(),
   }),
   resetInviteCode: z.strictObject({ requestId: idField, classId: idField }),
   deleteClass: z.strictObject({ classId: idField }),
