@@ -13,7 +13,7 @@ const MIN_PROBABILITY = 0.2;
 /** A turned character often reads as some other character, so one that is not a target counts less. */
 const NON_TARGET_WEIGHT = 0.3;
 /** An upright photo starts this far ahead, which settles a page of symmetric characters such as 田. */
-const UPRIGHT_PRIOR = 0.6;
+const UPRIGHT_PRIOR = 1;
 const DECISIVE_LEAD = 3;
 
 function computeCharacterLikeness({ bounds, pixelCount }: Glyph): number {

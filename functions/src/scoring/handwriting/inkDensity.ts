@@ -8,7 +8,7 @@ const MIN_PAPER_LEVEL = 56;
 /** Density removed per unit by which a mark absorbs more green than red light, or the reverse. */
 const COLOR_SUPPRESSION = 1.5;
 /** Red and green densities of gray ink differ by up to this much, from JPEG chroma noise. */
-const COLOR_TOLERANCE = { absolute: 8, relative: 0.25 };
+const COLOR_TOLERANCE = { absolute: 8, relative: 0.12 };
 
 /** Returns the brightness of bare paper in one channel: a morphological closing of the block means. */
 function estimatePaper({ width, height, data }: RgbImage, channel: number): GrayImage {

@@ -78,8 +78,11 @@ async function readPage(
     all: estimateCharacterSize(blobSets.all),
     dark: estimateCharacterSize(blobSets.dark),
   };
-  const glyphs = groupBlobs(blobSets.all, page.ink, characterSizes.all).slice(0, MAX_GLYPH_COUNT);
-  const rotation = await detectRotation({ recognizer, page, targets }, glyphs);
+  const proposeGlyphs = (blobSet: keyof typeof blobSets, sizeFactor = 1) =>
+    groupBlobs(blobSets[blobSet], page.ink, characterSizes[blobSet] * sizeFactor);
+  const glyphs = proposeGlyphs('all').slice(0, MAX_GLYPH_COUNT);
+  const probeGlyphs = glyphs.length >= MIN_PAGE_SAMPLE_COUNT ? glyphs : [...glyphs, ...proposeGlyphs('dark')];
+  const rotation = await detectRotation({ recognizer, page, targets }, probeGlyphs);
   const context = { recognizer, page, targets, rotation };
   const readings = await readGlyphs(context, glyphs);
   let samples = selectSamples(readings, targets, page);
@@ -88,7 +91,7 @@ async function readPage(
     const clearSamples = samples.filter((sample) => targets.includes(sample.char) && isClearSample(sample));
     if (targets.every((target) => clearSamples.some(({ char }) => char === target))) break;
     const clearGlyphs = clearSamples.map((sample) => sample.glyph);
-    const newGlyphs = groupBlobs(blobSets[blobSet], page.ink, characterSizes[blobSet] * sizeFactor)
+    const newGlyphs = proposeGlyphs(blobSet, sizeFactor)
       .filter((glyph) => isWorthReading(glyph, readings, clearGlyphs))
       .slice(0, MAX_GLYPH_COUNT - readings.length);
     readings.push(...(await readGlyphs(context, newGlyphs)));

@@ -37,7 +37,9 @@ export const HIGH_CONFIDENCE = 0.85;
 /** Below these probabilities, a character is not worth comparing with its model form. */
 const MIN_PROBABILITY = { target: 0.002, other: 0.08 };
 const THIN_GLYPH_CONFIDENCE = 0.9;
-const MIN_PINYIN_LETTER_COUNT = 1.2;
+const CONCLUSIVE_PROBABILITY = 0.95;
+/** Pinyin comes in many syllables. A lone glyph that reads as letters is more likely 阳 than "BB". */
+const PINYIN = { minLetterCount: 1.2, minSyllableCount: 4 };
 /** The long side of the crop within a tile, in pixels. A region has a margin of its own. */
 const INK_SIZE = { glyph: 38, region: 42 };
 
@@ -46,7 +48,7 @@ export function recognizeGlyphs(
   glyphs: readonly Glyph[],
 ): Promise<Recognition[]> {
   return recognizer.readTiles(
-    createTile(cropGlyph(glyph, page.ink, rotation), TILE_SIZE, INK_SIZE.glyph)),
+    glyphs.map((glyph) => createTile(cropGlyph(glyph, page.ink, rotation), TILE_SIZE, INK_SIZE.glyph)),
   );
 }
 
@@ -66,7 +68,11 @@ function averageProbabilities(recognitions: readonly Recognition[]): Map<string,
 }
 
 /** Compares `glyph` with the model form of each character in `probabilities`. */
-export function createSamples({ page, rotation }: ReadingContext, glyph: Glyph, probabilities: [string, number][]): Sample[] {
+export function createSamples(
+  { page, rotation }: ReadingContext,
+  glyph: Glyph,
+  probabilities: [string, number][],
+): Sample[] {
   if (probabilities.length === 0) return [];
   const skeleton = extractSkeleton(cropGlyph(glyph, page.ink, rotation));
   if (skeleton.length === 0) return [];
@@ -78,10 +84,12 @@ export function createSamples({ page, rotation }: ReadingContext, glyph: Glyph, 
 
 function createReading(context: ReadingContext, glyph: Glyph, recognitions: Recognition[]): Reading {
   const probabilities = [...averageProbabilities(recognitions)]
-    .filter(([char, probability]) => probability >= MIN_PROBABILITY[context.targets.includes(char) ? 'target' : 'other'])
+    .filter(
+      ([char, probability]) =>
+        probability >= MIN_PROBABILITY[context.targets.includes(char) ? 'target' : 'other'],
+    )
     .sort((a, b) => b[1] - a[1]);
-  const isPinyin = recognitions.every(({ letterCount }) => letterCount >= MIN_PINYIN_LETTER_COUNT);
-  return { glyph, candidates: isPinyin ? [] : createSamples(context, glyph, probabilities), isPinyin };
+  return { glyph, candidates: createSamples(context, glyph, probabilities), isPinyin: false };
 }
 
 /** The recognizer reads a line of any direction as 一, so a thin glyph is judged by its direction alone. */
@@ -94,19 +102,35 @@ function readThinGlyph(context: ReadingContext, glyph: Glyph): Reading {
 
 /** Reads each glyph's own ink. A doubtful result is averaged with a second reading, of the uncleaned region. */
 export async function readGlyphs(context: ReadingContext, glyphs: readonly Glyph[]): Promise<Reading[]> {
-  const isConclusive = ({ probabilities, letterCount }: Recognition) =>
-    letterCount >= MIN_PINYIN_LETTER_COUNT ||
-    context.targets.some((target) => (probabilities.get(target) ?? 0) >= 0.97);
-
   const solidGlyphs = glyphs.filter((glyph) => !isThinGlyph(glyph));
   const firstResults = await recognizeGlyphs(context, solidGlyphs);
-  const entries = solidGlyphs.map((glyph, index) => ({ glyph, recognitions: firstResults.slice(index, index + 1) }));
-  const doubtfulEntries = entries.filter(({ recognitions }) => !recognitions.some(isConclusive));
-  const secondResults = await recognizeRegions(context, doubtfulEntries.map(({ glyph }) => glyph));
+  const entries = solidGlyphs.map((glyph, index) => ({
+    glyph,
+    recognitions: firstResults.slice(index, index + 1),
+  }));
+  const hasTarget = ({ probabilities }: Recognition, minProbability: number) =>
+    context.targets.some((target) => (probabilities.get(target) ?? 0) >= minProbability);
+
+  const latinEntries = entries.filter(({ recognitions }) =>
+    recognitions.every(
+      (result) => result.letterCount >= PINYIN.minLetterCount && !hasTarget(result, MIN_PROBABILITY.target),
+    ),
+  );
+  const pinyinEntries = latinEntries.length >= PINYIN.minSyllableCount ? latinEntries : [];
+  const hanEntries = entries.filter((entry) => !pinyinEntries.includes(entry));
+
+  const doubtfulEntries = hanEntries.filter(({ recognitions }) =>
+    recognitions.every((result) => !hasTarget(result, CONCLUSIVE_PROBABILITY)),
+  );
+  const secondResults = await recognizeRegions(
+    context,
+    doubtfulEntries.map(({ glyph }) => glyph),
+  );
   secondResults.forEach((recognition, index) => doubtfulEntries[index]?.recognitions.push(recognition));
 
   return [
-    ...entries.map(({ glyph, recognitions }) => createReading(context, glyph, recognitions)),
+    ...hanEntries.map(({ glyph, recognitions }) => createReading(context, glyph, recognitions)),
+    ...pinyinEntries.map(({ glyph }) => ({ glyph, candidates: [], isPinyin: true })),
     ...glyphs.filter(isThinGlyph).map((glyph) => readThinGlyph(context, glyph)),
   ];
 }
