@@ -4,14 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../components/ui/SnackbarProvider';
 import { createRequestId } from '../device/ids';
 import { refreshDraft, type Draft } from '../domain/publish/draft';
-import {
-  findSavedDraft,
-  removeSavedDraft,
-  upsertSavedDraft,
-  type SavedDraft,
-} from '../domain/publish/savedDrafts';
-import { writeSavedDrafts } from '../services/publishService';
-import { useAccount } from './useAccount';
+import type { SavedDraft } from '../domain/publish/savedDrafts';
 import type { PublishSetup } from './usePublishSetup';
 
 export interface DraftEditor {
@@ -33,38 +26,36 @@ function openDraft(setup: PublishSetup, savedDraft?: SavedDraft): SavedDraft {
 export function useDraft(setup: PublishSetup): DraftEditor {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
-  const userId = useAccount().id;
-  const savedDrafts = useRef(setup.savedDrafts);
-  const [current, setCurrent] = useState(() =>
-    openDraft(setup, findSavedDraft(setup.savedDrafts, setup.origin)),
-  );
+  const [restored] = useState(() => setup.draftStore.findDraft(setup.origin));
+  const [current, setCurrent] = useState(() => openDraft(setup, restored));
+  // Undo handlers and pending requests outlive their render, so they read the draft from this ref.
+  const latestRef = useRef(current);
+  const reportStorageFailure = () => showSnackbar(t('publish.draft.saveFailed'));
 
-  function storeDrafts(drafts: SavedDraft[]) {
-    savedDrafts.current = drafts;
-    writeSavedDrafts(userId, drafts).catch(() => showSnackbar(t('publish.draft.saveFailed')));
+  function showDraft(savedDraft: SavedDraft) {
+    latestRef.current = savedDraft;
+    setCurrent(savedDraft);
   }
 
   function saveDraft(savedDraft: SavedDraft) {
-    setCurrent(savedDraft);
-    storeDrafts(upsertSavedDraft(savedDrafts.current, savedDraft));
+    showDraft(savedDraft);
+    setup.draftStore.saveDraft(savedDraft).catch(reportStorageFailure);
+  }
+
+  function updateDraft(changes: Partial<Draft>) {
+    saveDraft({ ...latestRef.current, draft: { ...latestRef.current.draft, requestId: null, ...changes } });
   }
 
   function deleteSavedDraft() {
-    storeDrafts(removeSavedDraft(savedDrafts.current, current.id));
+    setup.draftStore.deleteDraft(current.id).catch(reportStorageFailure);
   }
 
   function discardDraft() {
     deleteSavedDraft();
-    setCurrent(openDraft(setup));
+    showDraft(openDraft(setup));
     showSnackbar(t('publish.draft.discarded'), { onUndo: () => saveDraft(current) });
   }
 
-  return {
-    draft: current.draft,
-    isRestored: setup.savedDrafts.some(({ id }) => id === current.id),
-    updateDraft: (changes) =>
-      saveDraft({ ...current, draft: { ...current.draft, requestId: null, ...changes } }),
-    discardDraft,
-    deleteSavedDraft,
-  };
+  const isRestored = current.id === restored?.id;
+  return { draft: current.draft, isRestored, updateDraft, discardDraft, deleteSavedDraft };
 }

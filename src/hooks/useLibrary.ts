@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { LibraryItem } from '../domain/entities';
 import { parseLibraryItem, parseLibraryItems } from '../domain/library/parseLibraryItem';
@@ -19,7 +19,10 @@ export function useLibrarySearch(kind: LibraryItem['kind'], filter: LibraryFilte
 
 /** The data is null for a missing, hidden or malformed item. Offline, it comes from the mirrored lists. */
 export function useLibraryItem(itemId: string | null): Live<LibraryItem | null> {
-  const usesLists = !useIsOnline() && itemId !== null;
+  const isOnline = useIsOnline();
+  // The lists stay subscribed after reconnecting, so the item never returns to `loading`.
+  const [usesLists, setUsesLists] = useState(false);
+  if (!isOnline && itemId !== null && !usesLists) setUsesLists(true);
   const document = useLiveDocument('libraryItems', itemId);
   const lists = useLiveQueries(
     usesLists ? [queries.libraryItems('classic'), queries.libraryItems('book')] : null,

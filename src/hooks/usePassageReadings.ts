@@ -9,6 +9,7 @@ interface PassageReadings {
   readings: Live<string[]>;
   /** Empty until the server responds. */
   alternatives: Record<string, string[]>;
+  isLoadingAlternatives: boolean;
 }
 
 export function usePassageReadings(type: PassageType, passage: Passage, parsedText: string): PassageReadings {
@@ -19,5 +20,6 @@ export function usePassageReadings(type: PassageType, passage: Passage, parsedTe
       ? { status: 'ready', data: knownReadings }
       : mapLive(annotation, ({ pinyin }) => fillReadings(knownReadings, pinyin)),
     alternatives: getLiveData(annotation)?.alternatives ?? {},
+    isLoadingAlternatives: annotation.status === 'loading',
   };
 }

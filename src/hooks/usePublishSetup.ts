@@ -1,10 +1,10 @@
 import type { SchoolClass, Task } from '../domain/entities';
 import type { Draft } from '../domain/publish/draft';
 import { createInitialDraft, type TaskTemplate } from '../domain/publish/prefill';
-import type { DraftOrigin, SavedDraft } from '../domain/publish/savedDrafts';
+import type { DraftOrigin } from '../domain/publish/savedDrafts';
 import { queries } from '../firebase/queries';
+import { openDraftStore, type DraftStore } from '../services/draftStore';
 import { combineLive, getLiveData, mapLive, type Live } from '../services/live';
-import { readSavedDrafts } from '../services/publishService';
 import { useAccount } from './useAccount';
 import { useClasses } from './useClasses';
 import { useLibraryItem } from './useLibrary';
@@ -21,7 +21,7 @@ export interface PublishSetup {
   /** For a correction: the task and those published with it. Otherwise null. */
   batchTasks: Task[] | null;
   initialDraft: Draft;
-  savedDrafts: SavedDraft[];
+  draftStore: DraftStore;
 }
 
 /** A hook called with a null id stays `loading`, so data that is not needed is replaced with a ready null. */
@@ -54,7 +54,7 @@ export function usePublishSetup(
   const batchTasks = useLiveQuery(batchId ? queries.batchTasks(teacherId, batchId) : null);
   const sources = combineLive({
     classes: useClasses(),
-    savedDrafts: useRequest(teacherId, readSavedDrafts),
+    draftStore: useRequest(teacherId, openDraftStore),
     template,
     libraryItem: toOptionalLive(origin.kind === 'library', libraryItem),
     batchTasks: toOptionalLive(origin.kind === 'correction', batchTasks),
@@ -65,6 +65,6 @@ export function usePublishSetup(
     classes: data.classes.filter(({ id }) => data.batchTasks?.some((task) => task.classId === id) ?? true),
     batchTasks: data.batchTasks,
     initialDraft: createInitialDraft(origin, data),
-    savedDrafts: data.savedDrafts,
+    draftStore: data.draftStore,
   }));
 }

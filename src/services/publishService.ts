@@ -1,10 +1,8 @@
-import { readJson, writeJson } from '../device/storage';
 import type { TaskContent, TaskResponses } from '../domain/calls/tasks';
 import type { Task } from '../domain/entities';
 import { toAppError, type AppError } from '../domain/errors';
 import type { Draft } from '../domain/publish/draft';
 import { fillReadings, getKnownReadings, isComplete } from '../domain/publish/readings';
-import { parseSavedDrafts, type SavedDraft } from '../domain/publish/savedDrafts';
 import { getTaskText } from '../domain/taskContent';
 import type { EpochMs } from '../domain/time';
 import { callFunction } from '../firebase/calls';
@@ -19,18 +17,6 @@ export interface TaskDefinition {
 export interface CorrectionFailure {
   task: Task;
   error: AppError;
-}
-
-function getDraftsKey(userId: string): string {
-  return `publishDrafts/v1/${userId}`;
-}
-
-export async function readSavedDrafts(userId: string): Promise<SavedDraft[]> {
-  return parseSavedDrafts(await readJson(getDraftsKey(userId)));
-}
-
-export function writeSavedDrafts(userId: string, savedDrafts: SavedDraft[]): Promise<void> {
-  return writeJson(getDraftsKey(userId), savedDrafts);
 }
 
 export function annotateText(text: string): Promise<TaskResponses['annotateText']> {

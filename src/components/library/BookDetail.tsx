@@ -4,7 +4,8 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import type { Book, LibraryChapter } from '../../domain/entities';
 import { joinKeyTerms } from '../../domain/publish/book';
 import { layout } from '../../theme/layout';
-import { colors, space } from '../../theme/tokens';
+import { colors, space, taskTypeTints } from '../../theme/tokens';
+import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -31,7 +32,11 @@ function BookOverview({ book }: { book: Book }) {
       </Card>
       {book.keyTerms.length > 0 && (
         <Card title={t('library.keyTerms')}>
-          <Text kai>{joinKeyTerms(book.keyTerms)}</Text>
+          <View style={layout.wrap}>
+            {book.keyTerms.map((term) => (
+              <Badge key={term} label={term} tint={taskTypeTints.book_reading} />
+            ))}
+          </View>
           <Text variant="caption" secondary>
             {t('library.keyTermsHint')}
           </Text>

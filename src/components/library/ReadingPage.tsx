@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { countCodePoints } from '../../domain/text';
 import { colors, space } from '../../theme/tokens';
 import { ReadingText } from '../text/ReadingText';
 import { Card } from '../ui/Card';
@@ -10,6 +11,8 @@ import { Text } from '../ui/Text';
 import { formatByline } from './libraryLabels';
 
 const LAST_GRADE_WITH_PINYIN = 2;
+/** The longest title that fits one line at the display size on a 320-point screen. */
+const MAX_DISPLAY_TITLE_LENGTH = 7;
 
 interface ReadingPageProps {
   passage: {
@@ -34,7 +37,11 @@ export function ReadingPage({ passage, grade }: ReadingPageProps) {
         <SwitchRow label={t('common.pinyin')} value={showsPinyin} onChange={setShowsPinyin} />
       )}
       <View>
-        <Text kai variant="title" centered>
+        <Text
+          kai
+          variant={countCodePoints(passage.title) <= MAX_DISPLAY_TITLE_LENGTH ? 'display' : 'title'}
+          centered
+        >
           {passage.title}
         </Text>
         {byline !== '' && (

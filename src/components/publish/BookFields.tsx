@@ -3,13 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { LibraryItem } from '../../domain/entities';
 import { LIMITS } from '../../domain/limits';
-import {
-  createBookDraft,
-  getKeyTermsText,
-  needsKeyTerms,
-  setOtherEdition,
-  splitKeyTerms,
-} from '../../domain/publish/book';
+import { createBookDraft, setOtherEdition } from '../../domain/publish/book';
 import { EMPTY_BOOK, type BookDraft } from '../../domain/publish/draft';
 import { formatError } from '../../i18n/format';
 import { LibraryCover } from '../library/LibraryCover';
@@ -18,10 +12,10 @@ import { Button } from '../ui/Button';
 import { Checkbox } from '../ui/Checkbox';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
-import { Notice } from '../ui/Notice';
 import { Stepper } from '../ui/Stepper';
 import { TextField } from '../ui/TextField';
 import { ChapterRangeFields } from './ChapterRangeFields';
+import { KeyTermsField } from './KeyTermsField';
 import type { SectionProps } from './sectionProps';
 
 const DAILY_MINUTES_STEP = 5;
@@ -87,27 +81,7 @@ export function BookFields({ section: book, errors, onChange, onReplace }: Secti
         value={dailyMinutes}
         onChange={(value) => onChange({ ...book, dailyMinutes: value })}
       />
-      <TextField
-        multiline
-        label={t('publish.book.keyTerms')}
-        placeholder={t('publish.book.keyTermsPlaceholder')}
-        value={getKeyTermsText(book)}
-        onChangeText={(keyTerms) => onChange({ ...book, keyTerms })}
-        hint={t('publish.book.keyTermsHint', { count: splitKeyTerms(getKeyTermsText(book)).length })}
-        error={errors.keyTerms && formatError(errors.keyTerms)}
-      />
-      {book.keyTerms !== null && Boolean(book.source?.keyTerms.length) && (
-        <Button
-          variant="text"
-          size="small"
-          icon="rotate-ccw"
-          label={t('publish.book.resetTerms')}
-          onPress={() => onReplace({ ...book, keyTerms: null })}
-        />
-      )}
-      {book.bookTitle !== '' && needsKeyTerms(book) && (
-        <Notice tone="warning" message={t('publish.book.fewTermsNotice', { min: LIMITS.keyTermCount.min })} />
-      )}
+      <KeyTermsField section={book} errors={errors} onChange={onChange} onReplace={onReplace} />
       {isPickerOpen && (
         <LibraryPickerSheet kind="book" onSelect={selectItem} onClose={() => setIsPickerOpen(false)} />
       )}

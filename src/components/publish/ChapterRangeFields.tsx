@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getShortChapterTitle } from '../../domain/library/chapters';
 import { getChapterList, setFirstChapter } from '../../domain/publish/book';
 import type { BookDraft } from '../../domain/publish/draft';
 import { formatError } from '../../i18n/format';
@@ -18,7 +19,7 @@ export function ChapterRangeFields({ section: book, errors, onChange }: ChapterR
   const { t } = useTranslation();
   const options = getChapterList(book)?.map((chapter) => ({
     value: chapter.no,
-    label: `${formatChapterNumber(chapter)} ${chapter.title}`.trim(),
+    label: `${formatChapterNumber(chapter)} ${getShortChapterTitle(chapter)}`.trim(),
   }));
 
   if (options) {

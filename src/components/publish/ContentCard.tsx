@@ -43,7 +43,7 @@ export function ContentCard({ draft, grade, errors, onChange }: ContentCardProps
       {draft.type === 'book_reading' && <BookFields {...sectionProps} section={draft.book_reading} />}
       <TextField
         label={t('publish.taskTitle')}
-        placeholder={suggestedTitle}
+        placeholder={suggestedTitle || t('publish.taskTitlePlaceholder')}
         value={section.title ?? suggestedTitle}
         onChangeText={(title) => changeSection({ ...section, title })}
         counterMax={LIMITS.taskTitleLength.max}

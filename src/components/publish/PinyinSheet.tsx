@@ -23,7 +23,7 @@ export interface PinyinSheetProps {
 
 export function PinyinSheet({ type, passage, text, onChange, onClose }: PinyinSheetProps) {
   const { t } = useTranslation();
-  const { readings, alternatives } = usePassageReadings(type, passage, text);
+  const { readings, alternatives, isLoadingAlternatives } = usePassageReadings(type, passage, text);
   const [activeIndex, setActiveIndex] = useState<number | null>(null);
   const pinyin = getLiveData(readings) ?? [];
 
@@ -39,6 +39,7 @@ export function PinyinSheet({ type, passage, text, onChange, onClose }: PinyinSh
         char={char}
         reading={pinyin[index] ?? ''}
         alternatives={alternatives[char] ?? []}
+        isLoadingAlternatives={isLoadingAlternatives}
         onChange={correctReading}
       />
     );

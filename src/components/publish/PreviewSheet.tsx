@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { TaskContent } from '../../domain/calls/tasks';
 import type { Draft, Passage, PassageType } from '../../domain/publish/draft';
@@ -6,12 +7,12 @@ import { getTaskText } from '../../domain/taskContent';
 import type { EpochMs } from '../../domain/time';
 import { usePassageReadings } from '../../hooks/usePassageReadings';
 import { formatDateTime } from '../../i18n/format';
+import { colors, radii, space } from '../../theme/tokens';
 import { TargetCharacters } from '../handwriting/TargetCharacters';
 import { ReadingPage } from '../library/ReadingPage';
 import { BottomSheet } from '../ui/BottomSheet';
-import { ListRow } from '../ui/ListRow';
 import { LiveContent } from '../ui/LiveContent';
-import { TaskTypeIcon } from '../ui/TaskTypeIcon';
+import { Text } from '../ui/Text';
 import { BookCard } from '../work/BookCard';
 
 interface PassagePreviewProps {
@@ -48,12 +49,14 @@ export function PreviewSheet({ draft, content, grade, deadline, onClose }: Previ
   const { t } = useTranslation();
   return (
     <BottomSheet visible title={t('publish.preview.title')} onClose={onClose}>
-      <ListRow
-        flat
-        title={content.title}
-        subtitle={t('work.list.dueAt', { time: formatDateTime(deadline) })}
-        leading={<TaskTypeIcon type={content.type} />}
-      />
+      <View style={styles.header}>
+        <Text variant="heading" color={colors.onPrimary}>
+          {content.title}
+        </Text>
+        <Text variant="caption" color={colors.onPrimary}>
+          {t('work.list.dueAt', { time: formatDateTime(deadline) })}
+        </Text>
+      </View>
       {content.type === 'book_reading' ? (
         <BookCard task={content} />
       ) : (
@@ -62,3 +65,12 @@ export function PreviewSheet({ draft, content, grade, deadline, onClose }: Previ
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  header: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radii.button,
+    backgroundColor: colors.primary,
+  },
+});

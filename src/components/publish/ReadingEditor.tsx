@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { parseSyllable } from '../../domain/library/pinyin';
 import { ChipGroup } from '../ui/ChipGroup';
 import { Field } from '../ui/Field';
+import { Spinner } from '../ui/Spinner';
 import { TextField } from '../ui/TextField';
 
 interface ReadingEditorProps {
   char: string;
   reading: string;
   alternatives: readonly string[];
+  isLoadingAlternatives: boolean;
   onChange: (reading: string) => void;
 }
 
@@ -17,7 +19,13 @@ interface ReadingEditorProps {
 const INCOMPLETE_SYLLABLE = /^[a-z]?h?$/i;
 
 /** Picks one of a character's dictionary readings. A typed reading applies as soon as it is a valid syllable. */
-export function ReadingEditor({ char, reading, alternatives, onChange }: ReadingEditorProps) {
+export function ReadingEditor({
+  char,
+  reading,
+  alternatives,
+  isLoadingAlternatives,
+  onChange,
+}: ReadingEditorProps) {
   const { t } = useTranslation();
   const [initialReading] = useState(reading);
   const [typedText, setTypedText] = useState('');
@@ -32,7 +40,7 @@ export function ReadingEditor({ char, reading, alternatives, onChange }: Reading
 
   return (
     <>
-      <Field label={label}>
+      <Field label={label} accessory={isLoadingAlternatives && <Spinner label={t('common.loading')} />}>
         <ChipGroup
           scroll
           label={label}

@@ -29,6 +29,25 @@ export function ScheduleCard({ draft, now, deadlineError, onChange }: ScheduleCa
       : null;
   return (
     <Card>
+      <DateTimeField
+        {...pickerRange}
+        label={t('publish.schedule.deadline')}
+        value={deadline}
+        onChange={(value) => onChange({ deadline: value })}
+        hint={
+          readingDayCount === null ? undefined : t('publish.schedule.readingDays', { count: readingDayCount })
+        }
+        error={deadlineError && formatError(deadlineError)}
+      />
+      <ChipGroup
+        label={t('publish.schedule.shortcutGroup')}
+        options={listDeadlineShortcuts(draft, now).map((shortcut) => ({
+          value: shortcut.deadline,
+          label: t(`publish.schedule.shortcuts.${shortcut.name}`),
+        }))}
+        value={deadline}
+        onChange={(value) => onChange({ deadline: value })}
+      />
       <Field label={t('publish.schedule.start')}>
         <ChipGroup
           label={t('publish.schedule.start')}
@@ -50,25 +69,6 @@ export function ScheduleCard({ draft, now, deadlineError, onChange }: ScheduleCa
           onChange={(startsAt) => onChange({ startsAt })}
         />
       )}
-      <DateTimeField
-        {...pickerRange}
-        label={t('publish.schedule.deadline')}
-        value={deadline}
-        onChange={(value) => onChange({ deadline: value })}
-        hint={
-          readingDayCount === null ? undefined : t('publish.schedule.readingDays', { count: readingDayCount })
-        }
-        error={deadlineError && formatError(deadlineError)}
-      />
-      <ChipGroup
-        label={t('publish.schedule.shortcutGroup')}
-        options={listDeadlineShortcuts(draft, now).map((shortcut) => ({
-          value: shortcut.deadline,
-          label: t(`publish.schedule.shortcuts.${shortcut.name}`),
-        }))}
-        value={deadline}
-        onChange={(value) => onChange({ deadline: value })}
-      />
     </Card>
   );
 }

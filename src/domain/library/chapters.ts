@@ -6,3 +6,8 @@ const COUPLET = /^\p{Script=Han}+ \p{Script=Han}+$/u;
 export function getChapterUnit(chapters: readonly Chapter[] | null): '回' | '章' {
   return COUPLET.test(chapters?.[0]?.title ?? '') ? '回' : '章';
 }
+
+/** Returns the first line of a couplet, or any other title whole. */
+export function getShortChapterTitle({ title }: Chapter): string {
+  return COUPLET.test(title) ? title.slice(0, title.indexOf(' ')) : title;
+}

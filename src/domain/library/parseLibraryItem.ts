@@ -11,7 +11,9 @@ const optionalText = requiredText.nullable().catch(null);
 
 const keyTermsSchema = z
   .array(z.string().trim().catch(''))
-  .transform((terms) => terms.filter((term) => isInRange(countCodePoints(term), LIMITS.keyTermLength)))
+  .transform((terms) =>
+    [...new Set(terms)].filter((term) => isInRange(countCodePoints(term), LIMITS.keyTermLength)),
+  )
   .catch([]);
 
 const chaptersSchema = z

@@ -21,7 +21,7 @@ import {
 import { findSentenceIndexes, trimPassage } from './excerpt';
 import { createPassage, toPassageSource, toTargetCharacters } from './passage';
 import type { DraftOrigin } from './savedDrafts';
-import { setTitle, suggestTitle, truncateTitle } from './title';
+import { getFollowUpTitle, setTitle, suggestTitle } from './title';
 
 /** A task and the documents that a draft needs to reproduce it. Only a book task uses the other two. */
 export interface TaskTemplate {
@@ -80,7 +80,7 @@ function prefillFollowUp(
   characterIndexes: readonly number[],
 ): Draft {
   const source = getTaskSource(task);
-  const title = truncateTitle(`巩固练习：${task.title}`);
+  const title = getFollowUpTitle(task.title);
   const characters = getScoredCharacters(source.text);
   const missedText = characterIndexes.map((index) => characters[index]).join('');
   const handwriting = {

@@ -27,9 +27,9 @@ describe('getKnownReadings', () => {
     ]);
   });
 
-  it('ignores the source once the text has been replaced', () => {
-    const text = '重，很重，非常重。';
-    expect(new Set(getKnownReadings('read_aloud', { ...passage, text }, text))).toEqual(new Set([null]));
+  it('ignores the source once the handwriting targets have been replaced', () => {
+    const text = '重量级';
+    expect(getKnownReadings('handwriting', { ...passage, text }, text)).toEqual([null, null, null]);
   });
 
   it('prefers a correction to the source', () => {

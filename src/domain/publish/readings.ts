@@ -32,7 +32,9 @@ function copyReadings(
 export function getKnownReadings(type: PassageType, passage: Passage, parsedText: string): PartialReadings {
   const units = splitUnits(type, parsedText);
   const correctedReadings = copyReadings(units, passage.correction);
-  const sourceReadings = copyReadings(units, getCurrentSource(type, passage));
+  // A whole clause carries its own context. A single target matches an unrelated source by coincidence.
+  const source = type === 'read_aloud' ? passage.source : getCurrentSource(type, passage);
+  const sourceReadings = copyReadings(units, source);
   return getScoredCharacters(parsedText).map((char, index) => {
     const citationReading = type === 'handwriting' ? CITATION_READINGS[char] : null;
     return correctedReadings[index] ?? citationReading ?? sourceReadings[index] ?? null;

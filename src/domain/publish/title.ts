@@ -15,8 +15,16 @@ function truncateText(text: string, maxLength: number): string {
   return characters.length > maxLength ? `${characters.slice(0, maxLength - 1).join('')}…` : text;
 }
 
-export function truncateTitle(title: string): string {
+function truncateTitle(title: string): string {
   return truncateText(title, LIMITS.taskTitleLength.max);
+}
+
+function addPrefix(prefix: string, title: string): string {
+  return title.startsWith(prefix) ? title : prefix + title;
+}
+
+export function getFollowUpTitle(taskTitle: string): string {
+  return truncateTitle(addPrefix('巩固练习：', taskTitle));
 }
 
 function suggestReadingTitle(passage: Passage): string {
@@ -30,7 +38,7 @@ function suggestHandwritingTitle(passage: Passage): string {
   const subject =
     getCurrentSource('handwriting', passage)?.title ??
     truncateText(toTargetCharacters(passage.text), MAX_LISTED_TARGETS);
-  return subject && `写字：${subject}`;
+  return subject && addPrefix('写字：', subject);
 }
 
 function suggestBookTitle(book: BookDraft): string {

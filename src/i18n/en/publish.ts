@@ -29,6 +29,7 @@ export const publish: Translation<typeof source> = {
     replaced: 'Content replaced',
   },
   taskTitle: 'Task title',
+  taskTitlePlaceholder: 'Filled in from the content',
   pickFromLibrary: 'Pick from Library',
   change: 'Change',
   reading: {
@@ -74,6 +75,7 @@ export const publish: Translation<typeof source> = {
     keyTermsPlaceholder: 'People, places and events, separated by commas or spaces',
     keyTermsHint: '{{count}} terms. The AI judges a retelling by them. Pupils do not see them beforehand.',
     keyTermsHint_one: '1 term. The AI judges a retelling by it. Pupils do not see it beforehand.',
+    editTerms: 'Edit key terms',
     resetTerms: 'Restore the suggested terms',
     fewTermsNotice:
       'Name at least {{min}} people, places or events from these chapters, so that the AI can score a retelling.',

@@ -19,6 +19,7 @@ export const publish = {
     replaced: '已替换原来的内容',
   },
   taskTitle: '任务名称',
+  taskTitlePlaceholder: '选好内容后会自动填写',
   pickFromLibrary: '从资源库选',
   change: '换一篇',
   reading: {
@@ -62,6 +63,7 @@ export const publish = {
     keyTerms: '复述关键词',
     keyTermsPlaceholder: '人物、地点、事件，用顿号或空格隔开',
     keyTermsHint: '共 {{count}} 个。AI 据此判断复述是否切题，孩子事先看不到。',
+    editTerms: '修改关键词',
     resetTerms: '恢复推荐的关键词',
     fewTermsNotice: '请写出这几章里至少 {{min}} 个人物、地点或事件，AI 才能给复述评分。',
     fewTermsTitle: '关键词还不够',

@@ -16,16 +16,19 @@ import { space } from '../../../theme/tokens';
 export function LibraryScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [kind, setKind] = useState<LibraryItem['kind']>('classic');
+  const [pickedKind, setKind] = useState<LibraryItem['kind'] | null>(null);
   const filterState = useLibraryFilter();
   const { filter } = filterState;
   const results = { classic: useLibrarySearch('classic', filter), book: useLibrarySearch('book', filter) };
+  const countResults = (value: LibraryItem['kind']) => getLiveData(results[value])?.length;
+  const matchesOnlyBooks = countResults('classic') === 0 && Boolean(countResults('book'));
+  const kind = pickedKind ?? (matchesOnlyBooks ? 'book' : 'classic');
 
   // During a search each tab shows its number of matches, so a match in the other section is not overlooked.
   const sections = (['classic', 'book'] as const).map((value) => ({
     value,
     label: t(`library.sections.${value}`),
-    count: filter.query === '' ? undefined : getLiveData(results[value])?.length,
+    count: filter.query === '' ? undefined : countResults(value),
   }));
 
   return (
