@@ -1,8 +1,11 @@
-type EmulatorVariable = 'FIRESTORE_EMULATOR_HOST' | 'FIREBASE_AUTH_EMULATOR_HOST';
+const EMULATOR_HOSTS = {
+  FIRESTORE_EMULATOR_HOST: process.env.FIRESTORE_EMULATOR_HOST,
+  FIREBASE_AUTH_EMULATOR_HOST: process.env.FIREBASE_AUTH_EMULATOR_HOST,
+};
 
 /** Without the variable, the SDKs would try to reach the hosted service. */
-export function requireEmulatorHost(variableName: EmulatorVariable): string {
-  const host = process.env[variableName];
+export function requireEmulatorHost(variableName: keyof typeof EMULATOR_HOSTS): string {
+  const host = EMULATOR_HOSTS[variableName];
   if (!host) throw new Error(`${variableName} is not set. Run this suite with "npm run test:server".`);
   return host;
 }
