@@ -23,7 +23,10 @@ export interface DailyLogForm {
   openDates: DateKey[];
   date: DateKey;
   selectDate: (date: DateKey) => void;
+  /** Whether `date` already has a log. */
   isLogged: boolean;
+  /** False once today is logged, until a date is selected again. */
+  isExpanded: boolean;
   saveLog: () => void;
 }
 
@@ -51,7 +54,8 @@ export function useDailyLogForm(
 
   const save = useSnackbarAction(async (values: LogValues) => {
     await enqueueLog(assignment, { ...values, date });
-    reset(values, { keepDirtyValues: false });
+    reset(undefined, { keepDirtyValues: false });
+    selectDate(null);
     showSnackbar(t('work.book.logSaved', { date: formatLogDate(date) }));
   });
 
@@ -61,6 +65,7 @@ export function useDailyLogForm(
     date,
     selectDate,
     isLogged: log !== undefined,
+    isExpanded: selectedDate !== null || log === undefined,
     saveLog: handleSubmit(save.run),
   };
 }

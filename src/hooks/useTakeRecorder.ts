@@ -8,12 +8,15 @@ import { createStore, type ReadableStore } from '../services/store';
 import { saveTake } from '../services/workService';
 import { useMicrophonePermission, type MicrophoneAccess } from './useMicrophonePermission';
 
+/** Submit takes the position of Stop, so it appears only after a double tap on Stop has ended. */
+const DOUBLE_TAP_GUARD_MS = 500;
+
 /** How the last recording ended, when the parent must be told. */
 export type TakeOutcome = Exclude<StopReason, 'user'> | TakeDefect | 'failed';
 
 export interface TakeRecorder {
   microphone: MicrophoneAccess;
-  phase: 'idle' | 'starting' | 'recording';
+  phase: 'idle' | 'starting' | 'recording' | 'saving';
   maxDurationMs: number;
   /** A store, so that ten readings a second re-render only the meter. */
   meterStore: ReadableStore<MeterReading>;
@@ -45,7 +48,9 @@ export function useTakeRecorder(assignment: Assignment, maxDurationMs: number): 
   async function recordTake(stopSignal: AbortSignal): Promise<TakeOutcome | null> {
     if (!(await microphone.requestAccess())) return null;
     const take = await recordSpeech(recorder, { maxDurationMs, stopSignal, onMeter: handleMeter });
+    setPhase('saving');
     const defect = await saveTake(assignment, take);
+    await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_GUARD_MS));
     return defect ?? (take.stopReason === 'user' ? null : take.stopReason);
   }
 

@@ -47,10 +47,11 @@ function DailyLogBadge({ assignment, now }: AssignmentProps) {
 
 /** The state of a listed task: its work, today's log and the teacher's reminder. */
 export function AssignmentStatus({ assignment, work, now }: AssignmentProps & { work: AssignmentWork }) {
+  const showsReminder = work.serverStatus?.kind === 'todo' && work.isEditable;
   return (
     <StatusLines status={work.local?.status ?? work.serverStatus}>
       {assignment.task.type === 'book_reading' && <DailyLogBadge assignment={assignment} now={now} />}
-      {work.serverStatus?.kind === 'todo' && <ReminderBadge assignment={assignment} now={now} />}
+      {showsReminder && <ReminderBadge assignment={assignment} now={now} />}
     </StatusLines>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { BookTask } from '../../domain/entities';
 import { LIMITS } from '../../domain/limits';
-import { useDailyLogForm } from '../../hooks/useDailyLogForm';
+import { useDailyLogForm, type DailyLogForm } from '../../hooks/useDailyLogForm';
 import { useDailyLogs } from '../../hooks/useDailyLogs';
 import { useTakeRecorder } from '../../hooks/useTakeRecorder';
 import { Button } from '../ui/Button';
@@ -19,6 +19,24 @@ import { formatLogDate } from './taskLabels';
 import type { TaskViewProps } from './taskViewProps';
 
 const PARTS = ['log', 'retelling'] as const;
+
+function DailyLogButton({ form }: { form: DailyLogForm }) {
+  const { t } = useTranslation();
+  if (!form.isExpanded) {
+    return (
+      <Button
+        variant="secondary"
+        icon="edit-3"
+        label={t('work.book.editLogs')}
+        onPress={() => form.selectDate(form.date)}
+      />
+    );
+  }
+  const label = t(form.isLogged ? 'work.book.updateLog' : 'work.book.saveLog', {
+    date: formatLogDate(form.date),
+  });
+  return <Button size="large" icon="check" label={label} onPress={form.saveLog} />;
+}
 
 export function BookView(props: TaskViewProps<BookTask>) {
   const { t } = useTranslation();
@@ -45,28 +63,23 @@ export function BookView(props: TaskViewProps<BookTask>) {
 
   if (part === 'retelling') {
     return (
-      <TaskFrame {...props} tabs={tabs} recorder={recorder}>
+      <TaskFrame {...props} tabs={tabs} contentKey={part} recorder={recorder}>
         <BookCard task={task} />
         <RetellingPrompts />
       </TaskFrame>
     );
   }
 
-  const saveButton = canLog && (
-    <Button
-      size="large"
-      icon="check"
-      variant={form.isLogged ? 'secondary' : 'primary'}
-      label={t(form.isLogged ? 'work.book.updateLog' : 'work.book.saveLog', {
-        date: formatLogDate(form.date),
-      })}
-      onPress={form.saveLog}
-    />
-  );
+  const isFormVisible = canLog && form.isExpanded;
   return (
-    <TaskFrame {...props} tabs={tabs} footer={saveButton}>
+    <TaskFrame
+      {...props}
+      tabs={tabs}
+      contentKey={isFormVisible ? 'form' : 'calendar'}
+      footer={canLog && <DailyLogButton form={form} />}
+    >
       <BookCard task={task} />
-      {canLog && <DailyLogCard form={form} logs={logs} dailyMinutes={task.dailyMinutes} />}
+      {isFormVisible && <DailyLogCard form={form} logs={logs} dailyMinutes={task.dailyMinutes} />}
       {logs ? <ReadingCalendar task={task} logs={logs} now={now} /> : <Skeleton />}
       <LogHistory logs={logs ?? []} />
     </TaskFrame>

@@ -12,7 +12,7 @@ import { formatLogDate } from './taskLabels';
 
 const MINUTE_STEP = 5;
 /** The shortcuts, as multiples of the daily target. */
-const SHORTCUT_FACTORS = [0.5, 1, 1.5, 2];
+const SHORTCUT_FACTORS = [0.5, 1, 1.5];
 
 interface DailyLogCardProps {
   form: DailyLogForm;
@@ -39,7 +39,7 @@ export function DailyLogCard({ form, logs, dailyMinutes }: DailyLogCardProps) {
           label={t('work.book.date')}
           value={form.date}
           onChange={form.selectDate}
-          options={form.openDates.map((date) => ({
+          options={[...form.openDates].reverse().map((date) => ({
             value: date,
             label: formatLogDate(date),
             icon: logs.some((log) => log.date === date) ? 'check' : undefined,

@@ -48,6 +48,7 @@ function ActiveRecording({ recorder, name }: { recorder: TakeRecorder; name: str
         variant="danger"
         icon="square"
         label={t('work.recorder.stop')}
+        loading={recorder.phase === 'saving'}
         onPress={recorder.stopRecording}
       />
     </>
@@ -59,9 +60,8 @@ export function RecorderControls({ assignment, work, recorder }: RecorderControl
   const { t } = useTranslation();
   const { phase, outcome, startRecording } = recorder;
   const { name } = assignment.student;
-  if (phase === 'recording') return <ActiveRecording recorder={recorder} name={name} />;
+  if (phase === 'recording' || phase === 'saving') return <ActiveRecording recorder={recorder} name={name} />;
 
-  const limitLabel = t('work.recorder.limit', { count: recorder.maxDurationMs / MINUTE_MS });
   return (
     <>
       {outcome && (
@@ -87,7 +87,7 @@ export function RecorderControls({ assignment, work, recorder }: RecorderControl
       ) : (
         <>
           <Text variant="small" secondary centered>
-            {`${t('work.recorder.prompt', { name })} · ${limitLabel}`}
+            {t('work.recorder.prompt', { name, count: recorder.maxDurationMs / MINUTE_MS })}
           </Text>
           <Button
             size="large"

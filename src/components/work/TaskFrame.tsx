@@ -18,11 +18,22 @@ interface TaskFrameProps extends TaskViewProps {
   footer?: ReactNode;
   /** Switches between the parts of a task, inside the header. */
   tabs?: ReactNode;
+  /** The body scrolls to the top when this changes. */
+  contentKey?: string;
   children: ReactNode;
 }
 
 /** The parts of Task do that all task types share. */
-export function TaskFrame({ assignment, work, now, recorder, footer, tabs, children }: TaskFrameProps) {
+export function TaskFrame({
+  assignment,
+  work,
+  now,
+  recorder,
+  footer,
+  tabs,
+  contentKey,
+  children,
+}: TaskFrameProps) {
   const { task, student } = assignment;
   const { local, blocker, isEditable } = work;
   const isRecording = recorder !== undefined && recorder.phase !== 'idle';
@@ -39,8 +50,8 @@ export function TaskFrame({ assignment, work, now, recorder, footer, tabs, child
 
   const scrollRef = useRef<ScrollView>(null);
   useEffect(() => {
-    if (hasLockedWork || isMicrophoneDenied) scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [hasLockedWork, isMicrophoneDenied]);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [contentKey, hasLockedWork, isMicrophoneDenied]);
 
   return (
     <Screen

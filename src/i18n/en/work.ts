@@ -27,7 +27,7 @@ export const work: Translation<typeof source> = {
     },
     dueAt: 'Due {{time}}',
     endedAt: 'Closed {{time}}',
-    reminded: 'Teacher’s reminder, {{time}}',
+    reminded: "Teacher's reminder, {{time}}",
     loggedToday: 'Logged today',
     notLoggedToday: 'Not logged today',
     unsentLogCount: '{{count}} logs not sent',
@@ -88,9 +88,8 @@ export const work: Translation<typeof source> = {
     start: 'Record',
     stop: 'Stop',
     redo: 'Re-record',
-    prompt: 'Tap when you are ready, {{name}}',
+    prompt: 'Ready, {{name}}? You have up to {{count}} minutes.',
     recording: 'Recording {{name}}',
-    limit: 'Up to {{count}} minutes',
     level: 'Sound level',
     outcomes: {
       'too-short': 'That was too short. Please record again.',
@@ -107,7 +106,7 @@ export const work: Translation<typeof source> = {
     },
     camera: {
       title: 'Camera access is off',
-      message: 'Inksprout needs the camera to photograph your child’s writing. Please allow it in Settings.',
+      message: "Inksprout needs the camera to photograph your child's writing. Please allow it in Settings.",
     },
     browserSteps: 'Click the icon to the left of the address, choose Allow under Site settings, then retry.',
   },
@@ -124,6 +123,7 @@ export const work: Translation<typeof source> = {
     notePlaceholder: 'Where did you get to?',
     saveLog: 'Log {{date}}',
     updateLog: 'Update {{date}}',
+    editLogs: 'Edit or add a day',
     logSaved: 'Saved the log for {{date}}',
     daysMet: '{{metDayCount}} of {{taskDayCount}} days met',
     days: {

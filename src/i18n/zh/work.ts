@@ -37,7 +37,7 @@ export const work = {
     todo: '待完成',
     missed: '未提交',
     draft: '还没提交',
-    saved: '已存在手机里',
+    saved: '已保存在手机',
     uploading: '正在上传…',
     needsTeacher: '等老师批改',
     scored: '已评分',
@@ -69,7 +69,7 @@ export const work = {
     redo: '重新做',
     keep: '仍用这一份',
     discardTitle: '删除这份作业？',
-    discardMessage: '它只存在这部手机里，删除后找不回来。',
+    discardMessage: '它只保存在这部手机里，删除后找不回来。',
     photo: '第 {{number}} 张照片',
   },
   refusals: {
@@ -82,9 +82,8 @@ export const work = {
     start: '开始录音',
     stop: '结束录音',
     redo: '重录',
-    prompt: '{{name}}，准备好就点一下',
+    prompt: '{{name}}，准备好就点一下（最长 {{count}} 分钟）',
     recording: '{{name}}正在录音',
-    limit: '最长 {{count}} 分钟',
     level: '音量',
     outcomes: {
       'too-short': '录得太短了，请再录一次。',
@@ -118,6 +117,7 @@ export const work = {
     notePlaceholder: '读到了哪里？最喜欢谁？',
     saveLog: '为{{date}}打卡',
     updateLog: '修改{{date}}的打卡',
+    editLogs: '修改或补记',
     logSaved: '{{date}}的打卡已保存',
     daysMet: '达标 {{metDayCount}}/{{taskDayCount}} 天',
     days: {

@@ -2,7 +2,8 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import { getClipPath, READING_CLIPS } from '../../../dev/clips';
 import type { Student, Task } from '../../../src/domain/entities';
-import { backend, listDocuments } from './data';
+import { backend, createClassroom, listDocuments, publishTask } from './data';
+import type { OpenApp } from './fixtures';
 
 export const READING_MICROPHONE = getClipPath(READING_CLIPS['jing-ye-si']);
 
@@ -16,6 +17,19 @@ export function getButton(page: Page, name: string | RegExp): Locator {
 
 export function getHeading(page: Page, name: string): Locator {
   return page.getByRole('heading', { name, exact: true });
+}
+
+/** Publishes a read-aloud task to a new class and opens it as the parent. */
+export async function openReadingTask(openApp: OpenApp, microphone = READING_MICROPHONE) {
+  const classroom = await createClassroom();
+  const task = await publishTask(classroom.schoolClass);
+  const page = await openApp({
+    account: classroom.parent,
+    path: getTaskPath(task, classroom.student),
+    microphone,
+  });
+  await expect(page.getByText('3 attempts left')).toBeVisible();
+  return { ...classroom, task, page };
 }
 
 /** Taps Record or Re-record and waits until the timer shows `durationSeconds`. */
