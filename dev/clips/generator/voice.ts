@@ -12,6 +12,8 @@ const VOICE_DIRECTORY = '/usr/share/gcin-voice/ogg';
 /** Directory name suffixes of the neutral tone and of tones 1 to 4. */
 const TONE_SUFFIXES = ['1', '', '2', '3', '4'];
 const PCM_OPTIONS = ['-f', 's16le', '-ac', '1', '-ar', String(SAMPLE_RATE)];
+/** Plays a syllable 10% faster and higher, which is closer to a child's voice. */
+const SPEED_FILTER = `aresample=${SAMPLE_RATE},asetrate=${1.1 * SAMPLE_RATE}`;
 const BYTES_PER_MS = SAMPLES_PER_MS * Int16Array.BYTES_PER_ELEMENT;
 
 /** A recording that is built by appending syllables and silences. */
@@ -28,7 +30,7 @@ export class Utterance {
 
   /** `syllable` is tone-marked pinyin. */
   appendSyllable(syllable: string): void {
-    const options = ['-v', 'error', '-i', findRecording(syllable), '-af', 'atempo=1.15', ...PCM_OPTIONS, '-'];
+    const options = ['-v', 'error', '-i', findRecording(syllable), '-af', SPEED_FILTER, ...PCM_OPTIONS, '-'];
     this.pcm = Buffer.concat([this.pcm, execFileSync('ffmpeg', options)]);
   }
 

@@ -4,9 +4,9 @@ import { isClear, type Observation } from '../speech/observation';
 // Viterbi alignment with affine gap costs, in natural-log units. A run of insertions costs little more than
 // one, so a repeated line or a self-correction is passed over. Speech before and after the text is free.
 
-const SUBSTITUTION_COST = 6.5;
-const SKIP_OPEN_COST = 7;
-const SKIP_EXTEND_COST = 4;
+const SUBSTITUTION_COST = 7;
+const SKIP_OPEN_COST = 7.7;
+const SKIP_EXTEND_COST = 5.5;
 const INSERTION_OPEN_COST = 2.5;
 const INSERTION_EXTEND_COST = 0.15;
 
@@ -18,11 +18,17 @@ const STATE_COUNT = 3;
 /** The back pointer of a step over an unclear observation. Any other back pointer is the previous state. */
 const PASS = 3;
 
-/** Returns, for each of `expected`, the index of the observation aligned to it, or null if it was skipped. */
+export interface AlignedPair {
+  syllable: ExpectedSyllable;
+  observation: Observation;
+  observationIndex: number;
+}
+
+/** Returns a pair for each of `expected` that the best path does not skip, in order. */
 export function alignSyllables(
   expected: readonly ExpectedSyllable[],
   observations: readonly Observation[],
-): (number | null)[] {
+): AlignedPair[] {
   // Row r, column c holds the best paths through the first r observations and the first c expected syllables.
   const rowSize = (expected.length + 1) * STATE_COUNT;
   const lastCell = expected.length * STATE_COUNT;
@@ -41,16 +47,20 @@ export function alignSyllables(
     if (costs[lastCell + state]! < end.cost) end = { cost: costs[lastCell + state]!, row, state };
   }
 
-  const alignment = new Array<number | null>(expected.length).fill(null);
+  const pairs: AlignedPair[] = [];
   let { row, state } = end;
   for (let column = expected.length; column > 0;) {
     const pointer = backPointers[row * rowSize + column * STATE_COUNT + state]!;
     if (pointer === PASS || state === INSERTION) row--;
     else if (state === SKIP) column--;
-    else alignment[--column] = --row;
+    else {
+      row--;
+      column--;
+      pairs.push({ syllable: expected[column]!, observation: observations[row]!, observationIndex: row });
+    }
     if (pointer !== PASS) state = pointer;
   }
-  return alignment;
+  return pairs.reverse();
 }
 
 /** Extends the paths of the previous row by matching, inserting or passing over `observation`. */

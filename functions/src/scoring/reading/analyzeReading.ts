@@ -5,7 +5,5 @@ import { analyzeSpeech } from '../speech/analyzeSpeech';
 import { judgeReading } from './judgeReading';
 
 export function analyzeReading(request: ReadingRequest): Promise<Analysis<ReadingEvidence>> {
-  return analyzeSpeech(request.audio, LIMITS.maxReadingDurationMs, (...speech) =>
-    judgeReading(request, ...speech),
-  );
+  return analyzeSpeech(request.audio, LIMITS.maxReadingDurationMs, (speech) => judgeReading(request, speech));
 }

@@ -1,50 +1,77 @@
-import type { ReadingEvidence, UnscorableReason } from '../../../../src/domain/entities';
+import type { ReadingEvidence, UnscorableReason, Verdict } from '../../../../src/domain/entities';
 import { getScoredCharacters } from '../../../../src/domain/text';
 import type { ReadingRequest } from '../../ports/Scorer';
-import type { Recording } from '../audio/loadRecording';
-import { getDurationMs } from '../audio/samples';
-import { computeMatchCost, listExpectedSyllables } from '../speech/expectedSyllables';
-import type { Observation } from '../speech/observation';
-import type { SyllableInventory } from '../speech/syllableInventory';
-import { alignSyllables } from './alignSyllables';
+import { listExpectedSyllables } from '../speech/expectedSyllables';
+import type { RecognizedSpeech } from '../speech/recognizeSpeech';
+import { findExtraIndexes } from './findExtras';
 import { findPauses } from './findPauses';
+import { findRefusalReason } from './findRefusal';
+import { matchSyllables, type SyllableMatch } from './matchSyllables';
 
-const MAX_CORRECT_COST = 6.5;
+type ReadingText = Pick<ReadingRequest, 'text' | 'pinyin'>;
+
+/** The model's peak comes about this far into a syllable. */
+const PEAK_POSITION = 0.6;
+const MAX_PEAK_DELAY_MS = 350;
 
 export function judgeReading(
-  { text, pinyin }: Pick<ReadingRequest, 'text' | 'pinyin'>,
-  recording: Recording,
-  observations: Observation[],
-  inventory: SyllableInventory,
+  reading: ReadingText,
+  speech: RecognizedSpeech,
 ): ReadingEvidence | UnscorableReason {
-  const expected = listExpectedSyllables(text, pinyin, inventory);
-  const alignment = alignSyllables(expected, observations);
-  const matches = expected.flatMap((syllable, index) => {
-    const observation = observations[alignment[index] ?? -1];
-    return observation
-      ? [
-          {
-            index: syllable.characterIndex,
-            timeMs: observation.timeMs,
-            cost: computeMatchCost(syllable, observation),
-          },
-        ]
-      : [];
-  });
-  if (matches.filter((match) => match.cost < 3).length < Math.min(5, expected.length / 2))
-    return 'text-mismatch';
-  const indexes = [...getScoredCharacters(text).keys()];
+  const expected = listExpectedSyllables(reading.text, reading.pinyin, speech.inventory);
+  const matches = matchSyllables(expected, speech.observations);
+  const refusalReason = findRefusalReason(matches, expected.length, speech.observations);
+  if (refusalReason) return refusalReason;
+
+  const verdicts = judgeCharacters(reading, matches);
+  const listIndexes = (verdict: Verdict) =>
+    [...verdicts.keys()].filter((index) => verdicts[index] === verdict);
   return {
     type: 'read_aloud',
-    durationMs: getDurationMs(recording.samples),
-    startOffsetsMs: indexes.map(
-      (index) => (matches.find((match) => match.index >= index) ?? matches.at(-1))?.timeMs ?? 0,
+    durationMs: speech.durationMs,
+    startOffsetsMs: estimateStartOffsets(matches, verdicts.length, speech.durationMs),
+    wrongIndexes: listIndexes('wrong'),
+    missingIndexes: listIndexes('missing'),
+    extraIndexes: findExtraIndexes(matches, speech.inventory),
+    pauses: findPauses(
+      speech.speechIntervals,
+      matches.map((match) => ({ index: match.expected.characterIndex, timeMs: match.timeMs })),
     ),
-    wrongIndexes: matches.filter((match) => match.cost > MAX_CORRECT_COST).map((match) => match.index),
-    missingIndexes: indexes.filter(
-      (index) => pinyin[index] && !matches.some((match) => match.index === index),
-    ),
-    extraIndexes: [],
-    pauses: findPauses(recording.speechIntervals, matches),
   };
+}
+
+function judgeCharacters({ text, pinyin }: ReadingText, matches: readonly SyllableMatch[]): Verdict[] {
+  const characters = getScoredCharacters(text);
+  const verdicts = characters.map((): Verdict => 'missing');
+  // A digit can have several syllables. One correct syllable is enough, as numbers are read in several ways.
+  for (const { expected, isCorrect } of matches) {
+    if (verdicts[expected.characterIndex] !== 'correct')
+      verdicts[expected.characterIndex] = isCorrect ? 'correct' : 'wrong';
+  }
+  characters.forEach((character, index) => {
+    const previousVerdict = verdicts[index - 1];
+    // The 0 of "20" is silent, and the 儿 of 一会儿 merges into the syllable before it.
+    if (!pinyin[index]) verdicts[index] = previousVerdict ?? 'correct';
+    if (character === '儿' && verdicts[index] === 'missing' && previousVerdict === 'correct')
+      verdicts[index] = 'correct';
+  });
+  return verdicts;
+}
+
+/** A character without a match gets the offset of the next match, or the end of the last one. */
+function estimateStartOffsets(
+  matches: readonly SyllableMatch[],
+  characterCount: number,
+  durationMs: number,
+): number[] {
+  const offsetsMs: number[] = [];
+  let previousPeakMs = -Infinity;
+  for (const { expected, timeMs } of matches) {
+    const peakDelayMs = Math.min(MAX_PEAK_DELAY_MS, PEAK_POSITION * (timeMs - previousPeakMs), timeMs);
+    while (offsetsMs.length <= expected.characterIndex) offsetsMs.push(Math.round(timeMs - peakDelayMs));
+    previousPeakMs = timeMs;
+  }
+  while (offsetsMs.length < characterCount)
+    offsetsMs.push(Math.min(previousPeakMs + MAX_PEAK_DELAY_MS, durationMs));
+  return offsetsMs;
 }

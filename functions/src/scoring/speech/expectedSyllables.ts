@@ -1,4 +1,4 @@
-import { toTonelessPinyin } from '../../../../src/domain/library/pinyin';
+import { splitSyllables, toTonelessPinyin } from '../../../../src/domain/library/pinyin';
 import { getScoredCharacters } from '../../../../src/domain/text';
 import type { Observation } from './observation';
 import { listSyllables, type SyllableInventory } from './syllableInventory';
@@ -7,58 +7,70 @@ import { listSyllables, type SyllableInventory } from './syllableInventory';
 export interface ExpectedSyllable {
   /** Index into `getScoredCharacters(text)`. */
   characterIndex: number;
-  /** Null when no token of the model has this reading. */
-  id: number | null;
-  /** The character's other valid readings. */
-  alternativeIds: number[];
+  /** The accepted readings. Empty when no token of the model has the given reading. */
+  readings: { id: number; weight: number }[];
 }
 
-/** Valid readings that the dictionary may lack: disputed ones in the classics, then spoken variants. */
-const VARIANT_READINGS: Record<string, string[]> = {
+/** Readings that are as correct as the given one: disputed ones in the classics, then spoken variants. */
+const EQUIVALENT_READINGS: Record<string, string[]> = {
   衰: ['shuai', 'cui'],
   斜: ['xie', 'xia'],
   景: ['jing', 'ying'],
   骑: ['qi', 'ji'],
   谁: ['shui', 'shei'],
-  啊: ['ya', 'wa', 'na'],
+  啊: ['a', 'ya', 'wa', 'na'],
+  啦: ['la', 'le'],
   1: ['yi', 'yao'],
   2: ['er', 'liang'],
 };
 
-/** An alternative reading is accepted only when it was heard more clearly than the given one has to be. */
-const ALTERNATIVE_WEIGHT = 0.05;
-/** A syllable that the model cannot output matches any clear observation, with this probability. */
-const UNKNOWN_SYLLABLE_WEIGHT = 0.05;
+/** Another dictionary reading is accepted when it is heard clearly, because a derived reading can be wrong. */
+const ALTERNATIVE_READING_WEIGHT = 0.05;
+/** A syllable that the model cannot output matches any clear observation, with this likelihood. */
+const UNKNOWN_SYLLABLE_LIKELIHOOD = 0.05;
 
-/** `readings` has the format of `ReadAloudTask.pinyin`. */
+/** `pinyin` has the format of `ReadAloudTask.pinyin`. */
 export function listExpectedSyllables(
   text: string,
-  readings: readonly string[],
-  { idsBySyllable }: SyllableInventory,
+  pinyin: readonly string[],
+  inventory: SyllableInventory,
 ): ExpectedSyllable[] {
-  return getScoredCharacters(text).flatMap((character, characterIndex) => {
-    const alternatives = [
-      ...listSyllables(character),
-      ...(VARIANT_READINGS[character.normalize('NFKC')] ?? []),
-    ];
-    const alternativeIds = alternatives.flatMap((syllable) => idsBySyllable.get(syllable) ?? []);
-    const syllables = readings[characterIndex]?.match(/\S+/g) ?? [];
-    return syllables.map((syllable) => ({
+  return getScoredCharacters(text).flatMap((character, characterIndex) =>
+    splitSyllables(pinyin[characterIndex] ?? '').map((syllable) => ({
       characterIndex,
-      id: idsBySyllable.get(toTonelessPinyin(syllable)) ?? null,
-      alternativeIds,
-    }));
+      readings: listAcceptedReadings(character, toTonelessPinyin(syllable), inventory),
+    })),
+  );
+}
+
+function listAcceptedReadings(
+  character: string,
+  givenSyllable: string,
+  { syllables, relativePriors }: SyllableInventory,
+): ExpectedSyllable['readings'] {
+  if (!syllables.includes(givenSyllable)) return [];
+  const correctSyllables = [givenSyllable, ...(EQUIVALENT_READINGS[character.normalize('NFKC')] ?? [])];
+  return [...new Set([...correctSyllables, ...listSyllables(character)])].flatMap((syllable) => {
+    const id = syllables.indexOf(syllable);
+    const prior = relativePriors[id];
+    if (prior === undefined) return [];
+    // Dividing by the prior keeps the rare syllables of classical texts from being judged more harshly.
+    return [{ id, weight: (correctSyllables.includes(syllable) ? 1 : ALTERNATIVE_READING_WEIGHT) / prior }];
   });
 }
 
-/** Returns the negative natural logarithm of the probability that `observation` is `expected`. */
-export function computeMatchCost(
-  { id, alternativeIds }: ExpectedSyllable,
+/** Returns the posterior probability of `expected` in `observation`, divided by its relative prior. */
+export function computeLikelihood(
+  { readings }: ExpectedSyllable,
   { probabilities, strength }: Observation,
 ): number {
-  let probability = id === null ? UNKNOWN_SYLLABLE_WEIGHT * strength : probabilities[id]!;
-  for (const alternativeId of alternativeIds) {
-    probability = Math.max(probability, ALTERNATIVE_WEIGHT * probabilities[alternativeId]!);
-  }
-  return -Math.log(probability);
+  if (readings.length === 0) return UNKNOWN_SYLLABLE_LIKELIHOOD * strength;
+  let likelihood = 0;
+  for (const { id, weight } of readings) likelihood = Math.max(likelihood, weight * probabilities[id]!);
+  return likelihood;
+}
+
+/** Returns 0 for a certain match, and more in natural-log units for a worse one. */
+export function computeMatchCost(expected: ExpectedSyllable, observation: Observation): number {
+  return Math.max(0, -Math.log(computeLikelihood(expected, observation)));
 }

@@ -50,7 +50,7 @@ function createMelFilters(warp: number): MelFilter[] {
 }
 
 /** Returns `MEL_BIN_COUNT` log energies per frame. `warp` above 1 lowers the formants of a child's voice. */
-export function computeFilterbank(samples: Int16Array, frameShift: number, warp: number): Float32Array {
+export function computeFilterbank(samples: Float32Array, frameShift: number, warp: number): Float32Array {
   const filters = createMelFilters(warp);
   const frameCount = Math.max(0, Math.floor((samples.length - FRAME_LENGTH) / frameShift) + 1);
   const features = new Float32Array(frameCount * MEL_BIN_COUNT);
@@ -71,7 +71,7 @@ export function computeFilterbank(samples: Int16Array, frameShift: number, warp:
   return features;
 }
 
-function windowFrame(samples: Int16Array, start: number, output: Float64Array): void {
+function windowFrame(samples: Float32Array, start: number, output: Float64Array): void {
   let sum = 0;
   for (let offset = 0; offset < FRAME_LENGTH; offset++) sum += samples[start + offset]!;
   const mean = sum / FRAME_LENGTH;

@@ -4,9 +4,12 @@ import { toTonelessPinyin } from '../../../../src/domain/library/pinyin';
 
 /** The toneless syllables that a model's tokens cover. */
 export interface SyllableInventory {
-  idsBySyllable: Map<string, number>;
+  /** A syllable's id is its index. */
+  syllables: string[];
   /** For each token, the ids of all its readings. Empty for a token that is not one Han character. */
   idsByToken: number[][];
+  /** By syllable id: its number of tokens over the mean. It estimates how much the model favours the syllable. */
+  relativePriors: number[];
 }
 
 const HAN_CHARACTER = /^\p{Script=Han}$/u;
@@ -19,9 +22,16 @@ export function listSyllables(character: string): string[] {
 
 export function createSyllableInventory(tokens: readonly string[]): SyllableInventory {
   const syllablesByToken = tokens.map(listSyllables);
-  const idsBySyllable = new Map([...new Set(syllablesByToken.flat())].map((syllable, id) => [syllable, id]));
-  const idsByToken = syllablesByToken.map((syllables) =>
-    syllables.flatMap((syllable) => idsBySyllable.get(syllable) ?? []),
-  );
-  return { idsBySyllable, idsByToken };
+  const readings = syllablesByToken.flat();
+  const syllables = [...new Set(readings)];
+  const meanTokenCount = readings.length / syllables.length;
+  return {
+    syllables,
+    idsByToken: syllablesByToken.map((tokenSyllables) =>
+      tokenSyllables.map((syllable) => syllables.indexOf(syllable)),
+    ),
+    relativePriors: syllables.map(
+      (syllable) => readings.filter((reading) => reading === syllable).length / meanTokenCount,
+    ),
+  };
 }
