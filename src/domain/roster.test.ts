@@ -4,7 +4,7 @@ import { listRemovedStudents, searchRoster, type RosterSort } from './roster';
 const STUDENTS = [
   buildStudent('王小明', { namePinyin: 'wang xiao ming', flowersTotal: 5 }),
   buildStudent('林安', { namePinyin: 'lin an', flowersTotal: 2 }),
-  buildStudent('吕布', { namePinyin: 'lü bu' }),
+  buildStudent('吕布', { namePinyin: 'lv bu' }),
   buildStudent('李子涵', { namePinyin: 'li zi han', flowersTotal: 2 }),
   buildStudent('陈晨', { namePinyin: 'chen chen', flowersTotal: 9, removed: true }),
 ];
@@ -29,8 +29,8 @@ describe('searchRoster', () => {
     },
   );
 
-  test('reads "v" as "ü"', () => {
-    expect(searchNames('lv')).toEqual(['吕布']);
+  test('reads "ü" as "v"', () => {
+    expect(searchNames('lü')).toEqual(['吕布']);
   });
 
   test('does not match inside a syllable', () => {

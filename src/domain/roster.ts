@@ -27,10 +27,10 @@ export function listRemovedStudents(students: readonly Student[]): Student[] {
 
 /** Matches a substring of the name, or pinyin or initials from any syllable on. An empty query matches. */
 export function matchesStudentSearch(student: NamedStudent, query: string): boolean {
-  // Pinyin keyboards insert apostrophes between syllables during composition, and type "v" for "ü".
+  // Pinyin keyboards insert apostrophes between syllables during composition. `namePinyin` spells "ü" as "v".
   const queryKey = getNameKey(query).replaceAll("'", '').replaceAll('ü', 'v');
   if (getNameKey(student.name).includes(queryKey)) return true;
-  const syllables = student.namePinyin.replaceAll('ü', 'v').split(' ');
+  const syllables = student.namePinyin.split(' ');
   const initials = syllables.map((syllable) => syllable.charAt(0)).join('');
   return (
     initials.includes(queryKey) ||

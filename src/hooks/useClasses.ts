@@ -14,8 +14,11 @@ export function useClasses(): Live<SchoolClass[]> {
   return useMemo(() => mapLive(live, (classes) => [...classes].sort(compareClasses)), [live]);
 }
 
-/** Reads from the mirrored class list. Subscribes by id only while the list lacks the class, e.g. a new one. */
-export function useClass(classId: string): Live<SchoolClass> {
+/**
+ * Reads from the mirrored class list, and subscribes by id only while the list lacks the class, e.g. a new one.
+ * Stays `loading` while `classId` is null.
+ */
+export function useClass(classId: string | null): Live<SchoolClass> {
   const classes = useClasses();
   const listedClass = getLiveData(classes)?.find(({ id }) => id === classId);
   const classDocument = useRequiredDocument('classes', listedClass ? null : classId);

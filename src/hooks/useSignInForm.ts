@@ -5,6 +5,7 @@ import type { ParseResult } from '../domain/input/parseResult';
 import { parsePhone, parseSmsCode } from '../domain/input/phone';
 import { LIMITS } from '../domain/limits';
 import type { EpochMs } from '../domain/time';
+import { accountDeletedStore } from '../services/accountDeletedStore';
 import { requestSmsCode, signInWithCode } from '../services/sessionService';
 import { useAction } from './useAction';
 
@@ -51,6 +52,7 @@ export function useSignInForm() {
 
   const signInAction = useAction(async () => {
     await signInWithCode(unwrapParseResult(parsedPhone), unwrapParseResult(parseSmsCode(codeText)));
+    accountDeletedStore.set(false);
   });
 
   const error = requestAction.error ?? signInAction.error;

@@ -1,5 +1,6 @@
 import type { CallRequest } from '../domain/calls';
 import { callFunction } from '../firebase/calls';
+import { accountDeletedStore } from './accountDeletedStore';
 import { signOut } from './signOutService';
 import { clearAccountWork, clearStudentWork } from './workService';
 
@@ -20,5 +21,6 @@ export async function withdrawChild(userId: string, studentId: string): Promise<
 /** Deletes the account on the server, then its drafts and queued work on this device, and signs out. */
 export async function deleteAccount(userId: string): Promise<void> {
   await callFunction('deleteAccount', {});
+  accountDeletedStore.set(true);
   await Promise.all([clearAccountWork(userId), signOut()]);
 }

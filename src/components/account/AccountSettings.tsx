@@ -15,7 +15,6 @@ import { Card } from '../ui/Card';
 import { useConfirm } from '../ui/ConfirmProvider';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
-import { useSnackbar } from '../ui/SnackbarProvider';
 import { Text } from '../ui/Text';
 import { LanguageSwitch } from './LanguageSwitch';
 
@@ -24,15 +23,11 @@ export function AccountSettings({ accountRole }: { accountRole: Role }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const showSnackbar = useSnackbar();
   const account = useAccount();
   const unsentCount = useUnsentWorkCount();
 
   const signOutAction = useSnackbarAction(signOut);
-  const deleteAction = useSnackbarAction(async () => {
-    await deleteAccount(account.id);
-    showSnackbar(t('me.deleteAccount.done'));
-  });
+  const deleteAction = useSnackbarAction(() => deleteAccount(account.id));
 
   async function confirmSignOut() {
     const isConfirmed = await confirm({
@@ -92,7 +87,7 @@ export function AccountSettings({ accountRole }: { accountRole: Role }) {
 }
 
 const styles = StyleSheet.create({
-  languageRow: { gap: space.md },
+  languageRow: { justifyContent: 'flex-end', gap: space.md },
   languageLabel: { flexGrow: 1 },
   signOut: { marginTop: space.md },
 });

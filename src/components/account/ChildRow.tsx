@@ -14,6 +14,7 @@ import { useConfirm } from '../ui/ConfirmProvider';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { useSnackbar } from '../ui/SnackbarProvider';
+import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 
 export function ChildRow({ student, isSelected }: { student: Student; isSelected: boolean }) {
@@ -53,11 +54,15 @@ export function ChildRow({ student, isSelected }: { student: Student; isSelected
         }
         trailing={isSelected && <Badge tone="success" label={t('me.children.selected')} />}
         action={
-          <IconButton
-            icon="more-vertical"
-            label={t('me.children.manage', { name, className })}
-            onPress={() => setIsMenuOpen(true)}
-          />
+          withdrawAction.isPending ? (
+            <Spinner label={t('common.loading')} />
+          ) : (
+            <IconButton
+              icon="more-vertical"
+              label={t('me.children.manage', { name, className })}
+              onPress={() => setIsMenuOpen(true)}
+            />
+          )
         }
         onPress={() => openChildTab(removed ? 'Results' : 'MyTasks')}
       >

@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { SECOND_MS } from '../../domain/durations';
 import type { EpochMs } from '../../domain/time';
 import { useNow } from '../../hooks/useNow';
 import { formatShortTime } from '../../i18n/format';
+import { space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
 
 /** A longer delay, which an hourly or daily limit imposes, is shown as a clock time. */
 const MAX_COUNTDOWN_SECONDS = 120;
@@ -15,24 +18,31 @@ interface ResendCodeButtonProps {
   onPress: () => void;
 }
 
+/** Shows a countdown in place of the button until `resendAt`. */
 export function ResendCodeButton({ resendAt, loading, onPress }: ResendCodeButtonProps) {
   const { t } = useTranslation();
   const seconds = Math.ceil((resendAt - useNow(SECOND_MS)) / SECOND_MS);
 
-  function getLabel() {
-    if (seconds <= 0) return t('auth.signIn.resend');
-    if (seconds <= MAX_COUNTDOWN_SECONDS) return t('auth.signIn.resendCountdown', { seconds });
-    return t('auth.signIn.resendAfter', { time: formatShortTime(resendAt) });
+  if (seconds <= 0) {
+    return (
+      <Button
+        variant="text"
+        size="small"
+        label={t('auth.signIn.resend')}
+        loading={loading}
+        onPress={onPress}
+      />
+    );
   }
-
   return (
-    <Button
-      variant="text"
-      size="small"
-      label={getLabel()}
-      disabled={seconds > 0}
-      loading={loading}
-      onPress={onPress}
-    />
+    <Text variant="small" secondary centered style={styles.countdown}>
+      {seconds <= MAX_COUNTDOWN_SECONDS
+        ? t('auth.signIn.resendCountdown', { seconds })
+        : t('auth.signIn.resendAfter', { time: formatShortTime(resendAt) })}
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: space.md },
+});

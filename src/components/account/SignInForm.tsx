@@ -24,6 +24,7 @@ export function SignInForm() {
         error={phoneError && formatError(phoneError)}
         inputMode="tel"
         autoComplete="tel"
+        enterKeyHint="next"
       />
       {form.resendAt === null ? (
         <>
@@ -47,6 +48,7 @@ export function SignInForm() {
             error={codeError && formatError(codeError)}
             inputMode="numeric"
             autoComplete="one-time-code"
+            enterKeyHint="done"
           />
           <ErrorNotice error={form.getError('form')} />
           <Button label={t('auth.signIn.submit')} loading={form.isSigningIn} onPress={form.signIn} />

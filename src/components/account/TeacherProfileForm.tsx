@@ -1,6 +1,7 @@
-import { useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useRef, useState } from 'react';
+import { Controller, useForm, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, type ScrollView } from 'react-native';
 
 import type { CallRequest } from '../../domain/calls';
 import { accountRequests } from '../../domain/calls/accounts';
@@ -40,6 +41,7 @@ export function TeacherProfileForm({
   onSaved,
 }: TeacherProfileFormProps) {
   const { t } = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
   const [school, setSchool] = useState(initialSchool ?? null);
   const { control, handleSubmit, formState } = useForm<CallRequest<'saveTeacherProfile'>>({
     resolver,
@@ -56,19 +58,26 @@ export function TeacherProfileForm({
   });
   useDiscardGuard(formState.isDirty && !saveAction.isPending);
 
+  /** The form focuses an invalid name by itself, but it cannot focus the pickers below it. */
+  function revealPickerErrors(errors: FieldErrors) {
+    if (errors.realName) return;
+    Keyboard.dismiss();
+    scrollRef.current?.scrollToEnd();
+  }
+
   const footer = (
     <>
       <ErrorNotice error={saveAction.error} />
       <Button
         label={t('common.actions.save')}
         loading={saveAction.isPending}
-        onPress={handleSubmit(saveAction.run)}
+        onPress={() => handleSubmit(saveAction.run, revealPickerErrors)()}
       />
     </>
   );
 
   return (
-    <Screen title={title} footer={footer}>
+    <Screen title={title} footer={footer} scrollRef={scrollRef}>
       <Card title={t('auth.profile.aboutYou')}>
         <FormTextField
           control={control}

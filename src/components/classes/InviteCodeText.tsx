@@ -19,5 +19,5 @@ export function InviteCodeText({ code, color }: { code: string; color?: string }
 }
 
 const styles = StyleSheet.create({
-  code: { flexShrink: 1, letterSpacing: 4 },
+  code: { flexShrink: 1, letterSpacing: 3 },
 });

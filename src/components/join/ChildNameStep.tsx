@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, type ScrollView } from 'react-native';
 
 import { classRequests } from '../../domain/calls/classes';
 import { LIMITS } from '../../domain/limits';
@@ -34,6 +35,7 @@ export function ChildNameStep({ invite, onChangeCode, onDone }: ChildNameStepPro
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
+  const scrollRef = useRef<ScrollView>(null);
   const [hasConsent, setHasConsent] = useState(false);
   const { control, handleSubmit, formState } = useForm({ resolver, defaultValues: { childName: '' } });
   const { className, joinedChildNames } = invite;
@@ -47,21 +49,28 @@ export function ChildNameStep({ invite, onChangeCode, onDone }: ChildNameStepPro
   });
   useDiscardGuard(formState.isDirty && !joinAction.isPending);
 
-  const submitForm = handleSubmit(({ childName }) => {
+  function joinIfConsented({ childName }: { childName: string }) {
+    Keyboard.dismiss();
     if (hasConsent) void joinAction.run(childName);
-  });
+    else scrollRef.current?.scrollToEnd();
+  }
+
   const isNameTaken = joinAction.error?.code === 'name-taken';
 
   const footer = (
     <>
       {formState.isSubmitted && !hasConsent && <Notice tone="danger" message={t('join.consentRequired')} />}
       {!isNameTaken && <ErrorNotice error={joinAction.error} />}
-      <Button label={t('join.submit')} loading={joinAction.isPending} onPress={submitForm} />
+      <Button
+        label={t('join.submit')}
+        loading={joinAction.isPending}
+        onPress={() => handleSubmit(joinIfConsented)()}
+      />
     </>
   );
 
   return (
-    <Screen title={t('join.title')} footer={footer}>
+    <Screen title={t('join.title')} footer={footer} scrollRef={scrollRef}>
       <ClassBanner
         schoolName={invite.schoolName}
         className={className}

@@ -6,6 +6,7 @@ import type { InvitePreview } from '../../domain/calls/classes';
 import { parseInviteCode } from '../../domain/input/inviteCode';
 import { useAction } from '../../hooks/useAction';
 import { useClipboard } from '../../hooks/useClipboard';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { formatError } from '../../i18n/format';
 import { previewInvite } from '../../services/classService';
 import { layout } from '../../theme/layout';
@@ -29,6 +30,7 @@ interface InviteCodeStepProps {
 export function InviteCodeStep({ initialCode, onResolved }: InviteCodeStepProps) {
   const { t } = useTranslation();
   const { pasteText } = useClipboard();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [text, setText] = useState(initialCode);
 
   const lookupAction = useAction(async (input: string) => {
@@ -62,7 +64,7 @@ export function InviteCodeStep({ initialCode, onResolved }: InviteCodeStepProps)
       }
     >
       <View style={layout.centered}>
-        <Drawing name="classes" />
+        {!isKeyboardVisible && <Drawing name="classes" />}
         <Text role="heading" variant="heading" centered>
           {t('join.codeTitle')}
         </Text>

@@ -6,9 +6,9 @@ export const classes: Translation<typeof source> = {
   schoolYear: '{{startYear}}–{{endYear}}',
   home: {
     greetings: {
-      morning: 'Good morning, {{name}}',
-      afternoon: 'Good afternoon, {{name}}',
-      evening: 'Good evening, {{name}}',
+      morning: 'Morning, {{name}}',
+      afternoon: 'Afternoon, {{name}}',
+      evening: 'Evening, {{name}}',
     },
     title: 'My classes',
     studentTotal: 'Pupils',
@@ -72,7 +72,7 @@ export const classes: Translation<typeof source> = {
     delete: 'Delete class',
     deleteTitle: 'Delete {{className}}?',
     deleteMessage:
-      'This deletes the roster of {{count}}, the scheduled and ended tasks, and all work, recordings, photos and flowers. It cannot be undone.',
+      'This deletes the roster ({{count}} in all), the scheduled and ended tasks, and all work, recordings, photos and flowers. It cannot be undone.',
     deleteBlockedTitle: 'This class cannot be deleted yet',
     viewTasks: 'View tasks',
     deleted: '{{className}} deleted',

@@ -89,7 +89,7 @@ export const classes = {
     joinedAt: '{{time}} 加入',
     isNew: '新加入',
     emptyTitle: '等待家长加入',
-    emptyMessage: '把邀请发到家长群，孩子加入后会立刻出现在这里。',
+    emptyMessage: '孩子加入后，会立刻出现在这里。',
     noMatchTitle: '没有找到这个学生',
     noMatchMessage: '试试姓名里的一个字、拼音或首字母。',
     manage: '管理{{name}}',

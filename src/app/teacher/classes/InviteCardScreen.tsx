@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -27,6 +28,7 @@ export function InviteCardScreen({ route }: ScreenProps<'InviteCard'>) {
   const { classId } = route.params;
   const qrSize = Math.min(MAX_QR_SIZE, useWindowDimensions().width * QR_WIDTH_RATIO);
   const live = combineLive({ invite: useInvite(classId), students: useClassStudents(classId) });
+  useKeepAwake('invite-card', { suppressDeactivateWarnings: true });
 
   return (
     <Screen title={t('classes.card.title')}>
