@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,8 +9,8 @@ import { layout } from '../../theme/layout';
 import { taskTypeTints } from '../../theme/tokens';
 import { StoredRecording } from '../audio/StoredRecording';
 import { Badge } from '../ui/Badge';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { ExpandableList } from '../ui/ExpandableList';
 import { Text } from '../ui/Text';
 
 const COLLAPSED_ENTRY_COUNT = 4;
@@ -51,8 +50,6 @@ function LogCard({
   summary: Report['logSummary'];
 }) {
   const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const shownEntries = entries.slice(isExpanded ? 0 : -COLLAPSED_ENTRY_COUNT).reverse();
   return (
     <Card
       title={t('reports.book.logTitle')}
@@ -63,33 +60,27 @@ function LogCard({
           {t('reports.book.noEntries')}
         </Text>
       )}
-      {shownEntries.map((entry) => (
-        <View key={entry.date}>
-          <View style={layout.wrap}>
-            <Text variant="small" bold>
-              {formatDate(fromShanghaiClock(entry.date))}
-            </Text>
-            {entry.late && <Badge label={t('reports.book.late')} />}
-            {entry.offline && <Badge label={t('reports.book.offline')} />}
-            <Text variant="small" bold style={styles.minutes}>
-              {t('common.minuteCount', { count: entry.minutes })}
-            </Text>
+      <ExpandableList collapsedCount={COLLAPSED_ENTRY_COUNT}>
+        {[...entries].reverse().map((entry) => (
+          <View key={entry.date}>
+            <View style={layout.wrap}>
+              <Text variant="small" bold>
+                {formatDate(fromShanghaiClock(entry.date))}
+              </Text>
+              {entry.late && <Badge label={t('reports.book.late')} />}
+              {entry.offline && <Badge label={t('reports.book.offline')} />}
+              <Text variant="small" bold style={styles.minutes}>
+                {t('common.minuteCount', { count: entry.minutes })}
+              </Text>
+            </View>
+            {entry.note !== '' && (
+              <Text variant="small" secondary>
+                {entry.note}
+              </Text>
+            )}
           </View>
-          {entry.note !== '' && (
-            <Text variant="small" secondary>
-              {entry.note}
-            </Text>
-          )}
-        </View>
-      ))}
-      {shownEntries.length < entries.length && (
-        <Button
-          variant="text"
-          size="small"
-          label={t('common.actions.viewAll')}
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
+        ))}
+      </ExpandableList>
     </Card>
   );
 }

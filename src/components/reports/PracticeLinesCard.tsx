@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,8 +9,8 @@ import { tokenizeText } from '../../domain/text';
 import { layout } from '../../theme/layout';
 import { colors, markTints, MIN_TARGET_SIZE } from '../../theme/tokens';
 import { Badge } from '../ui/Badge';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { ExpandableList } from '../ui/ExpandableList';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
@@ -31,37 +31,29 @@ export const PracticeLinesCard = memo(function PracticeLinesCard({
   onPlay,
 }: PracticeLinesCardProps) {
   const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(false);
   const lines = listPracticeLines(report);
   if (lines.length === 0) return null;
 
-  const shownLines = isExpanded ? lines : lines.slice(0, COLLAPSED_LINE_COUNT);
   return (
     <Card title={t('reports.reading.practiceTitle')}>
-      {shownLines.map((line) => (
-        <View key={line.firstIndex} style={[layout.row, styles.line]}>
-          <LineText line={line} pinyin={report.pinyin} />
-          {line.isSkipped ? (
-            <Badge label={t('common.errorKinds.missing')} tint={markTints.missing} />
-          ) : (
-            <IconButton
-              icon="volume-2"
-              variant="tinted"
-              label={t('reports.reading.replayLine', { line: line.text })}
-              disabled={!canPlay}
-              onPress={() => onPlay(getRangeSpan(evidence, line.firstIndex, line.lastIndex))}
-            />
-          )}
-        </View>
-      ))}
-      {shownLines.length < lines.length && (
-        <Button
-          variant="text"
-          size="small"
-          label={t('common.actions.viewAll')}
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
+      <ExpandableList collapsedCount={COLLAPSED_LINE_COUNT}>
+        {lines.map((line) => (
+          <View key={line.firstIndex} style={[layout.row, styles.line]}>
+            <LineText line={line} pinyin={report.pinyin} />
+            {line.isSkipped ? (
+              <Badge label={t('common.errorKinds.missing')} tint={markTints.missing} />
+            ) : (
+              <IconButton
+                icon="volume-2"
+                variant="tinted"
+                label={t('reports.reading.replayLine', { line: line.text })}
+                disabled={!canPlay}
+                onPress={() => onPlay(getRangeSpan(evidence, line.firstIndex, line.lastIndex))}
+              />
+            )}
+          </View>
+        ))}
+      </ExpandableList>
     </Card>
   );
 });

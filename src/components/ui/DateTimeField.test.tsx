@@ -13,7 +13,7 @@ const CHANGE_EVENT = { nativeEvent: { timestamp: 0, utcOffset: 480 } };
 async function openPicker() {
   const onChange = jest.fn();
   await renderAsync(<DateTimeField label="Deadline" value={INITIAL_TIME} onChange={onChange} />);
-  fireEvent.press(screen.getByRole('button', { name: 'Deadline' }));
+  fireEvent.press(screen.getByRole('button', { name: /^Deadline/ }));
   return onChange;
 }
 

@@ -1,18 +1,16 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { formatDateTime, formatWeekday } from '../../i18n/format';
-import { BottomSheet } from './BottomSheet';
-import { Button } from './Button';
 import type { DateTimeInputProps } from './dateTimeInputProps';
 import { ValueBox } from './ValueBox';
+import { WheelSheet } from './WheelSheet';
 
 export function DateTimeInput({ label, value, onChange, minimum, maximum, isInvalid }: DateTimeInputProps) {
-  const { t, i18n } = useTranslation();
+  const { i18n } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const [draft, setDraft] = useState(value);
   const pickerOptions = {
     timeZoneName: 'Asia/Shanghai',
     minimumDate: minimum === undefined ? undefined : new Date(minimum),
@@ -36,43 +34,34 @@ export function DateTimeInput({ label, value, onChange, minimum, maximum, isInva
     });
   }
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setDraft(value);
-    setIsOpen(true);
-  }
-
-  function confirmDraft() {
-    setIsOpen(false);
-    onChange(draft);
-  }
-
   return (
     <>
       <ValueBox
         text={`${formatDateTime(value)} · ${formatWeekday(value)}`}
         icon="calendar"
         isInvalid={isInvalid}
-        button={{ label, onPress: Platform.OS === 'android' ? openAndroidDialogs : openSheet }}
+        button={{ label, onPress: Platform.OS === 'android' ? openAndroidDialogs : () => setIsOpen(true) }}
       />
-      <BottomSheet
+      <WheelSheet
+        title={label}
+        value={value}
+        onConfirm={onChange}
         visible={isOpen}
         onClose={() => setIsOpen(false)}
-        title={label}
-        scroll={false}
-        footer={<Button label={t('common.actions.done')} onPress={confirmDraft} />}
       >
-        <DateTimePicker
-          {...pickerOptions}
-          mode="datetime"
-          display="spinner"
-          themeVariant="light"
-          locale={i18n.language}
-          value={new Date(draft)}
-          onValueChange={(_event, dateTime) => setDraft(dateTime.getTime())}
-          style={styles.wheel}
-        />
-      </BottomSheet>
+        {(draft, setDraft) => (
+          <DateTimePicker
+            {...pickerOptions}
+            mode="datetime"
+            display="spinner"
+            themeVariant="light"
+            locale={i18n.language}
+            value={new Date(draft)}
+            onValueChange={(_event, dateTime) => setDraft(dateTime.getTime())}
+            style={styles.wheel}
+          />
+        )}
+      </WheelSheet>
     </>
   );
 }

@@ -20,7 +20,7 @@ afterEach(() => jest.restoreAllMocks());
 
 it('on iOS reports the picked value, as a number, after Done', async () => {
   const onChange = await renderSelect();
-  pressButton('Grade');
+  pressButton('Grade, Choose');
   pickKey('3');
   pressButton('Done');
   expect(onChange.mock.calls).toEqual([[3]]);
@@ -28,14 +28,14 @@ it('on iOS reports the picked value, as a number, after Done', async () => {
 
 it('on iOS selects the first option when the wheel is not moved', async () => {
   const onChange = await renderSelect();
-  pressButton('Grade');
+  pressButton('Grade, Choose');
   pressButton('Done');
   expect(onChange.mock.calls).toEqual([[1]]);
 });
 
 it('on iOS reports nothing when the sheet is closed', async () => {
   const onChange = await renderSelect();
-  pressButton('Grade');
+  pressButton('Grade, Choose');
   pickKey('3');
   pressButton('Close');
   expect(onChange).not.toHaveBeenCalled();

@@ -1,13 +1,12 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors } from '../../theme/tokens';
-import { BottomSheet } from './BottomSheet';
-import { Button } from './Button';
 import { Field } from './Field';
 import { ValueBox } from './ValueBox';
+import { WheelSheet } from './WheelSheet';
 
 interface SelectProps<Value> {
   label: string;
@@ -96,44 +95,36 @@ function MenuPicker({ label, items, selectedKey, onSelect, ...boxProps }: Platfo
   );
 }
 
-/** On iOS the picker is an inline wheel, so it is shown in a sheet and confirmed with Done. */
+/** On iOS the picker is an inline wheel, so it is shown in a sheet. */
 function WheelPicker({ label, items, selectedKey, onSelect, ...boxProps }: PlatformPickerProps) {
-  const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const [draftKey, setDraftKey] = useState('');
-
-  function openSheet() {
-    Keyboard.dismiss();
-    setDraftKey(selectedKey ?? items[0]?.key ?? '');
-    setIsOpen(true);
-  }
-
-  function confirmDraft() {
-    setIsOpen(false);
-    onSelect(draftKey);
-  }
-
   return (
     <>
       <ValueBox
         {...boxProps}
         icon="chevron-down"
         isPlaceholder={selectedKey === null}
-        button={{ label, onPress: openSheet }}
+        button={{ label, onPress: () => setIsOpen(true) }}
       />
-      <BottomSheet
+      <WheelSheet
+        title={label}
+        value={selectedKey ?? items[0]?.key ?? ''}
+        onConfirm={onSelect}
         visible={isOpen}
         onClose={() => setIsOpen(false)}
-        title={label}
-        scroll={false}
-        footer={<Button label={t('common.actions.done')} onPress={confirmDraft} />}
       >
-        <Picker selectedValue={draftKey} onValueChange={setDraftKey} itemStyle={styles.wheelItem}>
-          {items.map((item) => (
-            <Picker.Item key={item.key} value={item.key} label={item.label} />
-          ))}
-        </Picker>
-      </BottomSheet>
+        {(draftKey, setDraftKey) => (
+          <Picker
+            selectedValue={draftKey}
+            onValueChange={(key) => setDraftKey(key)}
+            itemStyle={styles.wheelItem}
+          >
+            {items.map((item) => (
+              <Picker.Item key={item.key} value={item.key} label={item.label} />
+            ))}
+          </Picker>
+        )}
+      </WheelSheet>
     </>
   );
 }

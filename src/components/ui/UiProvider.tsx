@@ -2,7 +2,6 @@ import type { ComponentProps, PropsWithChildren } from 'react';
 import { PaperProvider } from 'react-native-paper';
 
 import { paperTheme } from '../../theme/paperTheme';
-import { AppFrame } from './AppFrame';
 import { ConfirmProvider } from './ConfirmProvider';
 import { Icon, type IconName } from './Icon';
 import { OverlayOutlet } from './OverlayOutlet';
@@ -18,15 +17,13 @@ const paperSettings: ComponentProps<typeof PaperProvider>['settings'] = {
  */
 export function UiProvider({ children }: PropsWithChildren) {
   return (
-    <AppFrame>
-      <PaperProvider theme={paperTheme} settings={paperSettings}>
-        <ConfirmProvider>
-          <SnackbarProvider>
-            {children}
-            <OverlayOutlet isRoot />
-          </SnackbarProvider>
-        </ConfirmProvider>
-      </PaperProvider>
-    </AppFrame>
+    <PaperProvider theme={paperTheme} settings={paperSettings}>
+      <ConfirmProvider>
+        <SnackbarProvider>
+          {children}
+          <OverlayOutlet isRoot />
+        </SnackbarProvider>
+      </ConfirmProvider>
+    </PaperProvider>
   );
 }

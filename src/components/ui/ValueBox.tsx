@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { layout } from '../../theme/layout';
 import { DISABLED_OPACITY } from '../../theme/tokens';
@@ -38,9 +38,11 @@ export function ValueBox({ text, icon, isPlaceholder, disabled, button, ...state
   }
   return (
     <Touchable
-      aria-label={button.label}
-      aria-valuetext={text}
-      onPress={button.onPress}
+      aria-label={`${button.label}, ${text}`}
+      onPress={() => {
+        Keyboard.dismiss();
+        button.onPress();
+      }}
       disabled={disabled}
       style={style}
     >
