@@ -4,9 +4,12 @@ import { sampleNoise, type Random } from './random';
 export type Polyline = [number, number][];
 
 /** Standard deviations at `jitter` 1. Lengths are fractions of the em square; angles are radians. */
-const CHARACTER_NOISE = { offset: 0.07, scale: 0.12, angle: 0.09 };
+const CHARACTER_NOISE = { offset: 0.075, scale: 0.14, angle: 0.09 };
 const STROKE_NOISE = { offset: 0.024, scale: 0.13, angle: 0.11 };
 const POINT_NOISE = 0.008;
+const WARP_NOISE = 0.055;
+/** In radians per em: about one wave across a character. */
+const WARP_FREQUENCY = 6;
 
 function distortPolylines(
   polylines: Polyline[],
@@ -31,6 +34,20 @@ function distortPolylines(
   );
 }
 
+/** Bends the whole character smoothly, so that its proportions change and its strokes still meet. */
+function warpPolylines(polylines: Polyline[], jitter: number, random: Random): Polyline[] {
+  const createWave = (deviation: number) => {
+    const amplitude = sampleNoise(random, deviation * jitter);
+    const phase = random() * 2 * Math.PI;
+    return (position: number) => amplitude * Math.sin(position * WARP_FREQUENCY + phase);
+  };
+  const [stretchX, stretchY] = [createWave(WARP_NOISE), createWave(WARP_NOISE)];
+  const [bendX, bendY] = [createWave(WARP_NOISE / 2), createWave(WARP_NOISE / 2)];
+  return polylines.map((polyline) =>
+    polyline.map(([x, y]) => [x + stretchX(x) + bendX(y), y + stretchY(y) + bendY(x)]),
+  );
+}
+
 /** Returns the stroke medians as an unsteady hand draws them, in a y-down em square centred on the origin. */
 export function jitterStrokes(outline: StrokeOutline, jitter: number, random: Random): Polyline[] {
   const strokes = outline.medians.flatMap((median) => {
@@ -40,5 +57,12 @@ export function jitterStrokes(outline: StrokeOutline, jitter: number, random: Ra
     ]);
     return distortPolylines([polyline], STROKE_NOISE, jitter, random);
   });
-  return distortPolylines(strokes, CHARACTER_NOISE, jitter, random);
+  // Even a careful hand varies a character's proportions and position, so these grow faster than `jitter`.
+  const layoutJitter = Math.sqrt(jitter);
+  return distortPolylines(
+    warpPolylines(strokes, layoutJitter, random),
+    CHARACTER_NOISE,
+    layoutJitter,
+    random,
+  );
 }

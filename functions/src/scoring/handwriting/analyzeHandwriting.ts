@@ -7,18 +7,45 @@ import type {
 } from '../../../../src/domain/entities';
 import { computeHandwritingScore } from '../../../../src/domain/scoring/formulas';
 import type { Analysis, HandwritingRequest } from '../../ports/Scorer';
-import { decodePhoto } from './decodePhoto';
-import { readPhoto } from './readPhoto';
+import { decodePhoto, type DecodedPhoto } from './decodePhoto';
+import { isPrintedPage } from './printDetection';
+import { isClearSample, readPhoto } from './readPhoto';
 import { getModelDirectory, loadRecognizer, type Recognizer } from './recognizer';
 import { scoreSamples, type ScoredSample } from './scoreSamples';
 import { computeMean } from './statistics';
+import { findUnscorableReason, type SeenCharacter } from './unscorableReason';
 
 interface LocatedSample extends ScoredSample {
   photoIndex: number;
   box: BoundingBox;
 }
 
+interface PhotoResult {
+  geometry: PhotoGeometry;
+  seenCharacters: SeenCharacter[];
+  /** Every copy of a target. */
+  copies: LocatedSample[];
+}
+
 let recognizerPromise: Promise<Recognizer> | undefined;
+
+async function analyzePhoto(
+  recognizer: Recognizer,
+  { width, height, pixels }: DecodedPhoto,
+  photoIndex: number,
+  targets: readonly string[],
+): Promise<PhotoResult> {
+  const { page, rotation, samples } = await readPhoto(recognizer, pixels, targets);
+  const copies = scoreSamples(
+    samples.filter(({ char }) => targets.includes(char)),
+    rotation,
+  );
+  return {
+    geometry: { width, height, rotation },
+    seenCharacters: samples.map((sample) => ({ char: sample.char, isClear: isClearSample(sample) })),
+    copies: copies.map((copy) => ({ ...copy, photoIndex, box: page.mapToPhoto(copy.glyph.bounds) })),
+  };
+}
 
 /** A target's scores are the means over its copies, and its box is the copy that is closest to them. */
 function summarizeCopies(index: number, copies: readonly LocatedSample[]): CharacterMatch {
@@ -40,7 +67,7 @@ function summarizeCopies(index: number, copies: readonly LocatedSample[]): Chara
 export async function analyzeHandwriting(
   request: HandwritingRequest,
 ): Promise<Analysis<HandwritingEvidence>> {
-  const decodedPhotos = [];
+  const decodedPhotos: DecodedPhoto[] = [];
   for (const bytes of request.photos) {
     const photo = await decodePhoto(bytes);
     if (!photo) return { status: 'unscorable', reason: 'media-unreadable' };
@@ -52,33 +79,25 @@ export async function analyzeHandwriting(
   // The model could never find such a target, and the child would lose marks for correct work.
   if (!targets.every(recognizer.hasCharacter)) return { status: 'unscorable', reason: 'low-confidence' };
 
-  const photos: PhotoGeometry[] = [];
-  const samples: LocatedSample[] = [];
-  for (const [photoIndex, { width, height, pixels }] of decodedPhotos.entries()) {
-    const pageReading = await readPhoto(recognizer, pixels, targets);
-    const { page, rotation } = pageReading;
-    photos.push({ width, height, rotation });
-    for (const sample of scoreSamples(
-      pageReading.samples.filter(({ char }) => targets.includes(char)),
-      rotation,
-    )) {
-      samples.push({ ...sample, photoIndex, box: page.mapToPhoto(sample.glyph.bounds) });
-    }
+  const results: PhotoResult[] = [];
+  for (const [photoIndex, photo] of decodedPhotos.entries()) {
+    results.push(await analyzePhoto(recognizer, photo, photoIndex, targets));
   }
+  const reason = findUnscorableReason(
+    results.flatMap((result) => result.seenCharacters),
+    targets,
+  );
+  if (reason) return { status: 'unscorable', reason };
 
   const matches = targets.flatMap((char, index) => {
-    const copies = samples.filter((sample) => sample.char === char);
+    const copies = results.flatMap((result) => result.copies.filter((copy) => copy.char === char));
     return copies.length > 0 ? [summarizeCopies(index, copies)] : [];
   });
-  if (matches.length === 0) return { status: 'unscorable', reason: 'no-targets-found' };
-  return {
-    status: 'analyzed',
-    model: recognizer.modelName,
-    evidence: {
-      type: 'handwriting',
-      photos,
-      matches,
-      looksPrinted: computeMean(samples.map((s) => s.fit?.layoutError ?? 3)) < 1.2,
-    },
+  const evidence: HandwritingEvidence = {
+    type: 'handwriting',
+    photos: results.map((result) => result.geometry),
+    matches,
+    looksPrinted: results.some((result) => isPrintedPage(result.copies)),
   };
+  return { status: 'analyzed', model: recognizer.modelName, evidence };
 }

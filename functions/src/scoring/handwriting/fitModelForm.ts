@@ -6,14 +6,24 @@ import { computeMean, computeSum } from './statistics';
 
 /** How a written character differs from its model form. Lengths are in the model form's units. */
 export interface FormFit {
-  /** Mean mismatch in position and direction after the whole character is aligned. */
+  /** Mean mismatch in position and direction when only the character's centre and size are aligned. */
+  placementError: number;
+  /** Mean mismatch after the character's slant and proportions are aligned too. */
   layoutError: number;
   /** Mean mismatch that remains after each stroke is aligned by itself. */
   strokeError: number;
   /** Mean distance that the strokes had to move from their places. */
   displacement: number;
+  /** The length of all the model form's strokes, in points. */
+  pointCount: number;
   /** Maps the whole model form onto the ink. */
   transform: Affine;
+}
+
+interface PlacedPoint extends Omit<StrokePoint, 'weight'> {
+  /** The point in the model form. */
+  source: Point;
+  strokeIndex: number;
 }
 
 interface Match extends Correspondence {
@@ -29,10 +39,15 @@ const DIRECTION_WEIGHT = 16;
 /** A pair with this cost has half the influence on a fit. */
 const OUTLIER_COST = 25;
 const MAX_COST = 100;
+const UNMATCHED_COST = Number.MAX_VALUE;
 const CHARACTER_FIT = { iterationCount: 3, stiffness: 30 };
 const STROKE_FIT = { iterationCount: 3, stiffness: 20 };
 /** Added to both variances, so that the scale across a flat character such as 一 stays near 1. */
 const VARIANCE_FLOOR = 30;
+
+function computeSquaredLength(dx: number, dy: number): number {
+  return dx * dx + dy * dy;
+}
 
 function computeMoments(points: readonly (Point & { weight: number })[], axis: 'x' | 'y') {
   const totalWeight = computeSum(points.map((point) => point.weight));
@@ -54,43 +69,50 @@ function alignMoments(form: ModelForm, skeleton: readonly StrokePoint[]): Affine
   return { xx: x.scale, xy: 0, yx: 0, yy: y.scale, dx: x.offset, dy: y.offset };
 }
 
-function placeStroke(stroke: readonly Point[], transform: Affine): StrokePoint[] {
-  const points = stroke.map((point) => applyAffine(transform, point));
-  return points.map((point, index) => {
-    const previous = points[index - 1] ?? point;
-    const next = points[index + 1] ?? point;
-    const dx = next.x - previous.x;
-    const dy = next.y - previous.y;
-    const squaredLength = dx * dx + dy * dy || 1;
-    const cosine = (dx * dx - dy * dy) / squaredLength;
-    return { x: point.x, y: point.y, cosine, sine: (2 * dx * dy) / squaredLength, weight: 1 };
+function placeForm(form: ModelForm, transforms: readonly Affine[]): PlacedPoint[] {
+  const points: PlacedPoint[] = [];
+  form.forEach((stroke, strokeIndex) => {
+    const transform = transforms[strokeIndex]!;
+    stroke.forEach((source, index) => {
+      const { x, y } = applyAffine(transform, source);
+      const previous = applyAffine(transform, index > 0 ? stroke[index - 1]! : source);
+      const next = applyAffine(transform, index + 1 < stroke.length ? stroke[index + 1]! : source);
+      const dx = next.x - previous.x;
+      const dy = next.y - previous.y;
+      const squaredLength = computeSquaredLength(dx, dy) || 1;
+      const cosine = (dx * dx - dy * dy) / squaredLength;
+      points.push({ source, strokeIndex, x, y, cosine, sine: (2 * dx * dy) / squaredLength });
+    });
   });
+  return points;
+}
+
+function createMatch(
+  { source, strokeIndex }: PlacedPoint,
+  target: Point,
+  cost: number,
+  share: number,
+): Match {
+  return { source, target, weight: share / (1 + cost / OUTLIER_COST), strokeIndex, cost, share };
 }
 
 /** Pairs every model point with its nearest ink point, and every ink point with its nearest model point. */
-function matchPoints(form: ModelForm, transforms: Affine[], skeleton: readonly StrokePoint[]): Match[] {
-  const modelPoints = form.flatMap((stroke, strokeIndex) =>
-    placeStroke(stroke, transforms[strokeIndex]!).map((placed, index) => ({
-      placed,
-      source: stroke[index]!,
-      strokeIndex,
-    })),
-  );
-  const createMatch = (modelIndex: number, inkIndex: number, cost: number, share: number): Match => {
-    const { source, strokeIndex } = modelPoints[modelIndex]!;
-    const weight = share / (1 + cost / OUTLIER_COST);
-    return { source, target: skeleton[inkIndex]!, weight, strokeIndex, cost, share };
-  };
-
-  const inkCosts = new Float64Array(skeleton.length).fill(Infinity);
+function matchPoints(
+  form: ModelForm,
+  transforms: readonly Affine[],
+  skeleton: readonly StrokePoint[],
+): Match[] {
+  const modelPoints = placeForm(form, transforms);
+  const inkCosts = new Float64Array(skeleton.length).fill(UNMATCHED_COST);
   const nearestModelIndexes = new Int32Array(skeleton.length);
-  const modelMatches = modelPoints.map(({ placed: { x, y, cosine, sine } }, modelIndex) => {
-    let bestCost = Infinity;
+  const modelMatches = modelPoints.map((modelPoint, modelIndex) => {
+    const { x, y, cosine, sine } = modelPoint;
+    let bestCost = UNMATCHED_COST;
     let bestIndex = 0;
     for (let inkIndex = 0; inkIndex < skeleton.length; inkIndex++) {
       const ink = skeleton[inkIndex]!;
-      const directionCost = (ink.cosine - cosine) ** 2 + (ink.sine - sine) ** 2;
-      const cost = (ink.x - x) ** 2 + (ink.y - y) ** 2 + DIRECTION_WEIGHT * directionCost;
+      const directionCost = computeSquaredLength(ink.cosine - cosine, ink.sine - sine);
+      const cost = computeSquaredLength(ink.x - x, ink.y - y) + DIRECTION_WEIGHT * directionCost;
       if (cost < bestCost) {
         bestCost = cost;
         bestIndex = inkIndex;
@@ -100,18 +122,18 @@ function matchPoints(form: ModelForm, transforms: Affine[], skeleton: readonly S
         nearestModelIndexes[inkIndex] = modelIndex;
       }
     }
-    return createMatch(modelIndex, bestIndex, bestCost, 0.5 / modelPoints.length);
+    return createMatch(modelPoint, skeleton[bestIndex]!, bestCost, 0.5 / modelPoints.length);
   });
   const inkWeight = computeSum(skeleton.map((point) => point.weight));
-  const inkMatches = skeleton.map((point, inkIndex) =>
+  const inkMatches = skeleton.map((point, index) =>
     createMatch(
-      nearestModelIndexes[inkIndex]!,
-      inkIndex,
-      inkCosts[inkIndex]!,
+      modelPoints[nearestModelIndexes[index]!]!,
+      point,
+      inkCosts[index]!,
       (0.5 * point.weight) / inkWeight,
     ),
   );
-  return [...modelMatches, ...inkMatches];
+  return modelMatches.concat(inkMatches);
 }
 
 function computeError(matches: readonly Match[]): number {
@@ -129,7 +151,7 @@ export function fitModelForm(form: ModelForm, skeleton: readonly StrokePoint[]):
   const initialTransform = alignMoments(form, skeleton);
   let transform = initialTransform;
   let matches = matchWholeForm(transform);
-  const initialError = computeError(matches);
+  const placementError = computeError(matches);
   for (let iteration = 0; iteration < CHARACTER_FIT.iterationCount; iteration++) {
     transform = fitAffine(matches, initialTransform, CHARACTER_FIT.stiffness);
     matches = matchWholeForm(transform);
@@ -155,6 +177,8 @@ export function fitModelForm(form: ModelForm, skeleton: readonly StrokePoint[]):
     }),
   );
   return {
+    placementError,
+    pointCount: displacements.length,
     layoutError,
     strokeError: computeError(matches),
     displacement: computeMean(displacements),

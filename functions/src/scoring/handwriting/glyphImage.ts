@@ -7,11 +7,14 @@ const CONTRAST_QUANTILE = 0.85;
 
 const REGION_MARGIN_PX = 3;
 
-function computeContrastGain({ blobs }: Glyph, image: GrayImage): number {
-  const densities = Uint8Array.from(
-    blobs.flatMap((blob) => blob.pixels.map((pixel) => image.data[pixel]!)),
-  ).sort();
-  return 255 / Math.max(1, densities[Math.floor(densities.length * CONTRAST_QUANTILE)]!);
+function computeContrastGain({ blobs, pixelCount }: Glyph, image: GrayImage): number {
+  const histogram = new Int32Array(256);
+  for (const { pixels } of blobs) {
+    for (const pixel of pixels) histogram[image.data[pixel]!]!++;
+  }
+  let fainterCount = 0;
+  const blackLevel = histogram.findIndex((count) => (fainterCount += count) > pixelCount * CONTRAST_QUANTILE);
+  return 255 / Math.max(1, blackLevel);
 }
 
 /** Returns the glyph's own ink, upright and at full contrast, without its neighbours or the paper. */

@@ -24,6 +24,7 @@ export interface Glyph {
 /** Multiples of the page's character size. */
 const MAX_GLYPH_SIZE = 1.4;
 const MIN_GLYPH_SIZE = 0.4;
+const MIN_STROKE_SIZE = 0.27;
 const MAX_BLOB_SIZE = 1.6;
 const MAX_MERGE_GAP = 0.36;
 const MAX_THIN_ASPECT = 0.3;
@@ -135,5 +136,11 @@ export function groupBlobs(blobs: InkBlob[], ink: GrayImage, characterSize: numb
     const maxSize = Math.max(characterSize * MAX_GLYPH_SIZE, getLongSide(a), getLongSide(b));
     return mergedSize <= maxSize ? mergedSize + 2 * gap : Infinity;
   });
-  return glyphs.map(trimGlyph).filter((glyph) => getLongSide(glyph.bounds) >= characterSize * MIN_GLYPH_SIZE);
+  return glyphs
+    .map(trimGlyph)
+    .filter(
+      (glyph) =>
+        getLongSide(glyph.bounds) >= characterSize * MIN_GLYPH_SIZE &&
+        glyph.maxBlobSize >= characterSize * MIN_STROKE_SIZE,
+    );
 }

@@ -41,36 +41,54 @@ export function poolMaximum({ width, height, data }: GrayImage, blockSize: numbe
   return output;
 }
 
-type Reducer = (previous: number, current: number, next: number) => number;
+// Each 3×3 filter is a pass along the rows (step 1) and a pass along the columns (step = width).
 
-/** Applies a separable 3×3 filter. Edge pixels are repeated. */
-function filterImage({ width, height, data }: GrayImage, reduce: Reducer): GrayImage {
-  const rows = new Uint8Array(data.length);
-  for (let y = 0, index = 0; y < height; y++) {
-    for (let x = 0; x < width; x++, index++) {
-      const value = data[index]!;
-      rows[index] = reduce(x > 0 ? data[index - 1]! : value, value, x < width - 1 ? data[index + 1]! : value);
+function dilateAlong(data: Uint8Array, width: number, step: number): Uint8Array {
+  const output = data.slice();
+  for (let rowStart = 0; rowStart + step < data.length; rowStart += width) {
+    const rowEnd = rowStart + width - (step === 1 ? 1 : 0);
+    for (let index = rowStart; index < rowEnd; index++) {
+      if (data[index + step]! > output[index]!) output[index] = data[index + step]!;
+      if (data[index]! > output[index + step]!) output[index + step] = data[index]!;
     }
-  }
-  const output = createImage(width, height);
-  for (let index = 0; index < rows.length; index++) {
-    const value = rows[index]!;
-    const above = index >= width ? rows[index - width]! : value;
-    output.data[index] = reduce(above, value, index + width < rows.length ? rows[index + width]! : value);
   }
   return output;
 }
 
-export function dilateImage(image: GrayImage): GrayImage {
-  return filterImage(image, Math.max);
+function blurAlong(data: Uint8Array, width: number, step: number): Uint8Array {
+  const output = data.slice();
+  const rowMargin = step === 1 ? 0 : width;
+  const columnMargin = step === 1 ? 1 : 0;
+  for (let rowStart = rowMargin; rowStart < data.length - rowMargin; rowStart += width) {
+    for (let index = rowStart + columnMargin; index < rowStart + width - columnMargin; index++) {
+      output[index] = (data[index - step]! + 2 * data[index]! + data[index + step]! + 2) >> 2;
+    }
+  }
+  return output;
 }
 
-export function erodeImage(image: GrayImage): GrayImage {
-  return filterImage(image, Math.min);
+function invertImage({ width, height, data }: GrayImage): GrayImage {
+  const output = createImage(width, height);
+  for (let index = 0; index < data.length; index++) output.data[index] = 255 - data[index]!;
+  return output;
 }
 
-export function blurImage(image: GrayImage): GrayImage {
-  return filterImage(image, (previous, current, next) => (previous + 2 * current + next + 2) >> 2);
+/** Replaces each pixel by the maximum within `radius` pixels. */
+export function dilateImage(image: GrayImage, radius: number): GrayImage {
+  if (radius === 0) return image;
+  const { width, height, data } = image;
+  return dilateImage(
+    { width, height, data: dilateAlong(dilateAlong(data, width, 1), width, width) },
+    radius - 1,
+  );
+}
+
+export function erodeImage(image: GrayImage, radius: number): GrayImage {
+  return invertImage(dilateImage(invertImage(image), radius));
+}
+
+export function blurImage({ width, height, data }: GrayImage): GrayImage {
+  return { width, height, data: blurAlong(blurAlong(data, width, 1), width, width) };
 }
 
 /** Interpolates bilinearly. Coordinates outside the image take the nearest edge pixel. */

@@ -1,6 +1,6 @@
 import { blurImage, dilateImage, poolMaximum, transposeImage, type GrayImage } from './grayImage';
 import { averageSegments, openPaths, SEGMENT_SHIFT } from './pathOpening';
-import type { Rectangle } from './rectangle';
+import { getCenter, getHeight, getWidth, type Point, type Rectangle } from './rectangle';
 import { computeWeightedQuantile } from './statistics';
 
 /** A connected piece of ink. */
@@ -20,6 +20,7 @@ const MIN_DENSITY = { pixel: 9, peak: 15 };
 /** The same two limits, as fractions of the page's typical stroke density. */
 const PAGE_THRESHOLDS = { all: { pixel: 0.13, peak: 0.24 }, dark: { pixel: 0.45, peak: 0.7 } };
 const MIN_FRACTION_OF_LOCAL_PEAK = 0.3;
+const MAX_FRAME_CENTER_FRACTION = 0.05;
 /** A guide line inside one cell is too short to pass for a rule, but is fainter than the writing on it. */
 const GUIDE_LINE = { segmentCount: 7, densityMargin: 2, maxFractionOfPeak: 0.5 };
 
@@ -61,8 +62,8 @@ function traceStraightLines(image: GrayImage): (x: number, y: number) => number 
 /** Clears the pixels that are faint beside the ink around them. The image's border is always cleared. */
 function suppressFaintMarks(image: GrayImage, blockPeaks: GrayImage): Uint8Array {
   const { width, height, data } = image;
-  const nearPeaks = dilateImage(blockPeaks);
-  const widePeaks = dilateImage(dilateImage(dilateImage(nearPeaks)));
+  const nearPeaks = dilateImage(blockPeaks, 1);
+  const widePeaks = dilateImage(nearPeaks, 3);
   const getLineDensity = traceStraightLines(image);
   const output = new Uint8Array(data.length);
   for (let y = 1; y < height - 1; y++) {
@@ -96,8 +97,20 @@ function extractRegion(densities: Uint8Array, width: number, seed: number, floor
   return pixels;
 }
 
-/** `all` includes faint pencil; `dark` leaves out guide lines that touch the writing. */
-export function findInkBlobs(ink: GrayImage): Record<'all' | 'dark', InkBlob[]> {
+/** A printed box or circle round a cell has almost no ink in its middle, and encloses other ink. */
+function isFrame(blob: InkBlob, blobs: readonly InkBlob[], imageWidth: number): boolean {
+  const center = getCenter(blob.bounds);
+  const isCentral = ({ x, y }: Point) =>
+    Math.abs(x - center.x) < getWidth(blob.bounds) / 4 && Math.abs(y - center.y) < getHeight(blob.bounds) / 4;
+  if (!blobs.some((other) => other !== blob && isCentral(getCenter(other.bounds)))) return false;
+  const centralPixels = blob.pixels.filter((pixel) =>
+    isCentral({ x: pixel % imageWidth, y: pixel / imageWidth }),
+  );
+  return centralPixels.length < blob.pixels.length * MAX_FRAME_CENTER_FRACTION;
+}
+
+/** `all` includes faint pencil, `dark` leaves out faint guide lines, and `unframed` also the cells' frames. */
+export function findInkBlobs(ink: GrayImage): Record<'all' | 'dark' | 'unframed', InkBlob[]> {
   // Blurring weakens hairline rules more than it weakens pencil strokes.
   const blurred = blurImage(ink);
   const blockPeaks = poolMaximum(blurred, BLOCK_SIZE);
@@ -117,5 +130,7 @@ export function findInkBlobs(ink: GrayImage): Record<'all' | 'dark', InkBlob[]> 
     return blobs.sort((a, b) => b.pixels.length - a.pixels.length).slice(0, MAX_BLOB_COUNT);
   }
 
-  return { all: extractBlobs(PAGE_THRESHOLDS.all), dark: extractBlobs(PAGE_THRESHOLDS.dark) };
+  const dark = extractBlobs(PAGE_THRESHOLDS.dark);
+  const unframed = dark.filter((blob) => !isFrame(blob, dark, ink.width));
+  return { all: extractBlobs(PAGE_THRESHOLDS.all), dark, unframed };
 }

@@ -3,6 +3,8 @@ import { blurImage, createImage, dilateImage, erodeImage, type GrayImage } from 
 
 /** The paper is estimated on blocks of 4×4 pixels. */
 const BLOCK_SHIFT = 2;
+/** In blocks. Marks up to twice this thick are ink; anything thicker is shadow or desk. */
+const CLOSING_RADIUS = 3;
 /** Dividing by a paper level below this would amplify the sensor noise of a dark desk. */
 const MIN_PAPER_LEVEL = 56;
 /** Density removed per unit by which a mark absorbs more green than red light, or the reverse. */
@@ -23,8 +25,7 @@ function estimatePaper({ width, height, data }: RgbImage, channel: number): Gray
     }
   }
   for (let index = 0; index < sums.length; index++) means.data[index] = sums[index]! / counts[index]!;
-  const withoutInk = dilateImage(dilateImage(dilateImage(means)));
-  return blurImage(erodeImage(erodeImage(erodeImage(withoutInk))));
+  return blurImage(erodeImage(dilateImage(means, CLOSING_RADIUS), CLOSING_RADIUS));
 }
 
 /**

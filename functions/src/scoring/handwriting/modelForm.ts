@@ -25,7 +25,7 @@ function resamplePolyline(vertices: Point[]): Point[] {
   return points.length >= 2 ? points : vertices;
 }
 
-export function loadModelForm(char: string): ModelForm | null {
+function readModelForm(char: string): ModelForm | null {
   const outline = readStrokeOutline(char);
   if (!outline) return null;
   return outline.medians.map((median) => {
@@ -34,4 +34,12 @@ export function loadModelForm(char: string): ModelForm | null {
     );
     return points.length > 4 ? points.slice(ENTRY_LENGTH / POINT_SPACING) : points;
   });
+}
+
+const formsByChar = new Map<string, ModelForm | null>();
+
+/** Returns null when `char` has no stroke data. */
+export function loadModelForm(char: string): ModelForm | null {
+  if (!formsByChar.has(char)) formsByChar.set(char, readModelForm(char));
+  return formsByChar.get(char) ?? null;
 }

@@ -32,6 +32,7 @@ const REGROUPINGS = [
   { blobSet: 'all', sizeFactor: 1.3 },
   { blobSet: 'all', sizeFactor: 0.8 },
   { blobSet: 'dark', sizeFactor: 1.7 },
+  { blobSet: 'unframed', sizeFactor: 1.2 },
 ] as const;
 
 /** Bounds the time spent on a photo of a carpet or a newspaper. */
@@ -74,12 +75,8 @@ async function readPage(
   targets: readonly string[],
 ): Promise<PageReading> {
   const blobSets = findInkBlobs(page.ink);
-  const characterSizes = {
-    all: estimateCharacterSize(blobSets.all),
-    dark: estimateCharacterSize(blobSets.dark),
-  };
   const proposeGlyphs = (blobSet: keyof typeof blobSets, sizeFactor = 1) =>
-    groupBlobs(blobSets[blobSet], page.ink, characterSizes[blobSet] * sizeFactor);
+    groupBlobs(blobSets[blobSet], page.ink, estimateCharacterSize(blobSets[blobSet]) * sizeFactor);
   const glyphs = proposeGlyphs('all').slice(0, MAX_GLYPH_COUNT);
   const probeGlyphs = glyphs.length >= MIN_PAGE_SAMPLE_COUNT ? glyphs : [...glyphs, ...proposeGlyphs('dark')];
   const rotation = await detectRotation({ recognizer, page, targets }, probeGlyphs);

@@ -36,8 +36,10 @@ export interface Reading {
 export const HIGH_CONFIDENCE = 0.85;
 /** Below these probabilities, a character is not worth comparing with its model form. */
 const MIN_PROBABILITY = { target: 0.002, other: 0.08 };
+/** A glyph with less probability of any target is not read a second time. */
+const MIN_REREAD_PROBABILITY = 0.00001;
 const THIN_GLYPH_CONFIDENCE = 0.9;
-const CONCLUSIVE_PROBABILITY = 0.95;
+const CERTAIN_PROBABILITY = 0.95;
 /** Pinyin comes in many syllables. A lone glyph that reads as letters is more likely 阳 than "BB". */
 const PINYIN = { minLetterCount: 1.2, minSyllableCount: 4 };
 /** The long side of the crop within a tile, in pixels. A region has a margin of its own. */
@@ -100,6 +102,10 @@ function readThinGlyph(context: ReadingContext, glyph: Glyph): Reading {
   return { glyph, candidates, isPinyin: false };
 }
 
+function hasCharacter({ probabilities }: Recognition, characters: readonly string[], minProbability: number) {
+  return characters.some((char) => (probabilities.get(char) ?? 0) >= minProbability);
+}
+
 /** Reads each glyph's own ink. A doubtful result is averaged with a second reading, of the uncleaned region. */
 export async function readGlyphs(context: ReadingContext, glyphs: readonly Glyph[]): Promise<Reading[]> {
   const solidGlyphs = glyphs.filter((glyph) => !isThinGlyph(glyph));
@@ -108,19 +114,26 @@ export async function readGlyphs(context: ReadingContext, glyphs: readonly Glyph
     glyph,
     recognitions: firstResults.slice(index, index + 1),
   }));
-  const hasTarget = ({ probabilities }: Recognition, minProbability: number) =>
-    context.targets.some((target) => (probabilities.get(target) ?? 0) >= minProbability);
 
   const latinEntries = entries.filter(({ recognitions }) =>
     recognitions.every(
-      (result) => result.letterCount >= PINYIN.minLetterCount && !hasTarget(result, MIN_PROBABILITY.target),
+      (result) =>
+        result.letterCount >= PINYIN.minLetterCount &&
+        !hasCharacter(result, context.targets, MIN_PROBABILITY.target),
     ),
   );
   const pinyinEntries = latinEntries.length >= PINYIN.minSyllableCount ? latinEntries : [];
   const hanEntries = entries.filter((entry) => !pinyinEntries.includes(entry));
 
+  const certainTargets = context.targets.filter((target) =>
+    firstResults.some((result) => hasCharacter(result, [target], CERTAIN_PROBABILITY)),
+  );
   const doubtfulEntries = hanEntries.filter(({ recognitions }) =>
-    recognitions.every((result) => !hasTarget(result, CONCLUSIVE_PROBABILITY)),
+    recognitions.every(
+      (result) =>
+        hasCharacter(result, context.targets, MIN_REREAD_PROBABILITY) &&
+        !hasCharacter(result, certainTargets, 0.5),
+    ),
   );
   const secondResults = await recognizeRegions(
     context,

@@ -26,11 +26,20 @@ const MIN_FRAME_PROBABILITY = 0.0005;
 const HAN_CHARACTER = /^\p{Script=Han}$/u;
 const LATIN_LETTER = /^\p{Script=Latin}$/u;
 /** Out of context, the model cannot tell these symbols from the characters of the same shape. */
-const HOMOGLYPHS: Record<string, string> = { '-': '一', '—': '一', _: '一', '=': '二', '+': '十', '□': '口' };
+const HOMOGLYPHS: Record<string, string> = {
+  '-': '一',
+  '—': '一',
+  _: '一',
+  '=': '二',
+  '+': '十',
+  '□': '口',
+  '±': '土',
+  T: '丁',
+};
 
-/** Lays `tiles` out as one line of black on white, in three equal channels scaled from -1 to 1. */
+/** Lays `tiles` out as a line of black (-1) on white (1), padded with 0 as in training, in three channels. */
 function createLineTensor(tiles: readonly GrayImage[]): Tensor {
-  const lineWidth = tiles.length * TILE_SIZE;
+  const lineWidth = TILES_PER_LINE * TILE_SIZE;
   const channelSize = lineWidth * TILE_SIZE;
   const values = new Float32Array(3 * channelSize);
   tiles.forEach(({ data }, tileIndex) => {
@@ -87,7 +96,7 @@ async function readLine(
     throw new Error(`The OCR model has ${output?.dims[2]} classes; its dictionary gives ${classes.length}`);
   }
   const frames = output.data as Float32Array;
-  const tileLength = frames.length / tiles.length;
+  const tileLength = frames.length / TILES_PER_LINE;
   return tiles.map((_, index) =>
     decodeTile(frames.subarray(index * tileLength, (index + 1) * tileLength), classes),
   );

@@ -7,7 +7,7 @@ import { computeMedian } from './statistics';
 
 /** Pieces of a grid, of lined paper or of the page's edge can form these. */
 const GRID_CHARACTERS = '一二三十口日曰田目工土士干王丰上丁卜川井山中';
-const MIN_CONFIDENCE = 0.3;
+const MIN_CONFIDENCE = { amongWriting: 0.15, alone: 0.5 };
 /** A blurred hairline rule stays below this density. */
 const MIN_PEAK_DENSITY = 48;
 /** Fractions of the median over the page's other writing. */
@@ -58,12 +58,13 @@ export function rejectRuleFragments(samples: readonly Sample[], page: Page): Sam
     .map((sample) => sample.glyph);
   const minDensity = computeMedian(writing.map(getPeakDensity)) * MIN_RELATIVE_DENSITY || MIN_PEAK_DENSITY;
   const minSize = computeMedian(writing.map((glyph) => getLongSide(glyph.bounds))) * MIN_RELATIVE_SIZE;
+  const minConfidence = writing.length > 0 ? MIN_CONFIDENCE.amongWriting : MIN_CONFIDENCE.alone;
   return samples.filter(({ char, confidence, glyph }) => {
     if (!GRID_CHARACTERS.includes(char)) return true;
     if (char === '一' && (hasContinuation(page.density, glyph.bounds) || isOnEdge(page, glyph.bounds)))
       return false;
     return (
-      confidence >= MIN_CONFIDENCE &&
+      confidence >= minConfidence &&
       getPeakDensity(glyph) >= minDensity &&
       getLongSide(glyph.bounds) >= minSize
     );

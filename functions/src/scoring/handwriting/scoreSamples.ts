@@ -1,38 +1,58 @@
 import type { HandwritingSubScores } from '../../../../src/domain/entities';
+import type { FormFit } from './fitModelForm';
 import type { Sample } from './readings';
 import { measureUnevenness } from './unevenness';
 
 export interface ScoredSample extends Sample {
+  /** See `measureUnevenness`. */
+  unevenness: number | null;
   scores: HandwritingSubScores;
 }
 
 /** A piecewise linear map from an error to a score, by increasing error. */
-type Scale = readonly (readonly [error: number, score: number])[];
+interface Scale {
+  errors: number[];
+  scores: number[];
+}
 
-const STROKE_SCALE: Scale = [
-  [1, 100],
-  [2, 82],
-  [4, 30],
-];
-const STRUCTURE_SCALE: Scale = [
-  [1.5, 100],
-  [3, 82],
-  [6, 30],
-];
-const NEATNESS_SCALE: Scale = [
-  [0, 100],
-  [0.25, 82],
-  [1, 30],
-];
-/** The score of the median real character. A character without stroke data is given it. */
-const TYPICAL_SCORE = 82;
+// The inner knots of these two scales are the 10th, 50th, 90th and 98th percentiles of real copybook cells.
+const STROKE_SCALE: Scale = { errors: [1.5, 1.9, 2.37, 3.02, 3.54, 4.5], scores: [100, 97, 87, 68, 52, 30] };
+const STRUCTURE_SCALE: Scale = { errors: [2, 2.94, 3.87, 5.13, 6.08, 8], scores: [100, 97, 88, 71, 55, 30] };
+// The median of careful pencil homework is 0.18.
+const NEATNESS_SCALE: Scale = {
+  errors: [0.05, 0.12, 0.18, 0.3, 0.5, 0.8],
+  scores: [100, 93, 84, 66, 45, 30],
+};
+/** Given to a character without stroke data: the score of ordinary careful homework. */
+const TYPICAL_SCORE = 80;
 
-function mapToScore(error: number, scale: Scale): number {
-  const lower = scale.findLast(([knot]) => knot <= error);
-  const upper = scale.find(([knot]) => knot > error);
-  if (!lower) return 100;
-  if (!upper) return lower[1];
-  return lower[1] + ((error - lower[0]) / (upper[0] - lower[0])) * (upper[1] - lower[1]);
+/** Real writers' errors grow with a character's total stroke length, so errors are divided by a power of it. */
+const TYPICAL_POINT_COUNT = 90;
+const MIN_POINT_COUNT = 40;
+const DOUBT_WEIGHT = 0.04;
+const MIN_DOUBT = 0.0005;
+
+function mapToScore(error: number, { errors, scores }: Scale): number {
+  const index = errors.findIndex((knot) => knot > error);
+  if (index === 0) return Math.max(...scores);
+  if (index < 0) return Math.min(...scores);
+  const fraction = (error - errors[index - 1]!) / (errors[index]! - errors[index - 1]!);
+  return scores[index - 1]! + fraction * (scores[index]! - scores[index - 1]!);
+}
+
+function getComplexity({ pointCount }: FormFit): number {
+  return Math.max(pointCount, MIN_POINT_COUNT) / TYPICAL_POINT_COUNT;
+}
+
+/** Each stroke's shape, length and direction, and a little of how readily the recognizer reads the whole. */
+export function computeStrokeError(fit: FormFit, confidence: number): number {
+  const doubt = Math.log(Math.max(1 - confidence, MIN_DOUBT) / MIN_DOUBT);
+  return (fit.strokeError + fit.layoutError) / 2 / getComplexity(fit) ** 0.45 + DOUBT_WEIGHT * doubt;
+}
+
+/** How far the strokes sit from their places in the character. */
+export function computeStructureError(fit: FormFit): number {
+  return (fit.placementError + fit.displacement / 2) / getComplexity(fit) ** 0.25;
 }
 
 /** Scores the samples of one page. */
@@ -40,10 +60,10 @@ export function scoreSamples(samples: readonly Sample[], rotation: number): Scor
   const unevennessValues = measureUnevenness(samples, rotation);
   return samples.map((sample, index) => {
     const { fit } = sample;
-    const stroke = fit ? mapToScore(fit.strokeError, STROKE_SCALE) : TYPICAL_SCORE;
-    const structure = fit ? mapToScore(fit.layoutError, STRUCTURE_SCALE) : TYPICAL_SCORE;
+    const stroke = fit ? mapToScore(computeStrokeError(fit, sample.confidence), STROKE_SCALE) : TYPICAL_SCORE;
+    const structure = fit ? mapToScore(computeStructureError(fit), STRUCTURE_SCALE) : TYPICAL_SCORE;
     const unevenness = unevennessValues[index] ?? null;
     const neatness = unevenness === null ? (stroke + structure) / 2 : mapToScore(unevenness, NEATNESS_SCALE);
-    return { ...sample, scores: { stroke, structure, neatness } };
+    return { ...sample, unevenness, scores: { stroke, structure, neatness } };
   });
 }

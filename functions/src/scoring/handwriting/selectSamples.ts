@@ -1,19 +1,23 @@
+import { groupBy } from '../../../../src/domain/statistics/aggregates';
 import type { Page } from './page';
-import type { Reading, Sample } from './readings';
+import { HIGH_CONFIDENCE, type Reading, type Sample } from './readings';
 import { computeOverlap } from './rectangle';
 import { rejectRuleFragments } from './ruleFragments';
 import { computeSum } from './statistics';
 
 /** The child was asked to write the targets, so one is this many times likelier than another character. */
 const TARGET_PRIOR = 4;
-/** Each other copy on the page adds this to a character's prior: among nine 文, a doubtful 又 is a tenth. */
-const COPY_PRIOR = 12;
+/** Each other copy on the page makes a character likelier: among nine 文, a doubtful 又 is a tenth 文. */
+const COPY_PRIOR = 6;
+/** Less than this much probability elsewhere on the page is noise. */
+const MIN_COPY_COUNT = 0.5;
 /** The log-odds that a candidate loses per unit of shape error. */
 const SHAPE_WEIGHT = 3;
 /** Assumed for a character without stroke data. */
 const DEFAULT_SHAPE_ERROR = 3;
 /** The less sure the recognizer is, the closer the ink must lie to the model form. */
-const MAX_SHAPE_ERROR = { atCertainty: 3.9, perDecade: 0.6 };
+const MAX_SHAPE_ERROR = { atCertainty: 4.05, perDecade: 0.6 };
+const MIN_CERTAIN_SUPPORT = 0.15;
 const MAX_OVERLAP = 0.4;
 
 /** About 2.4 for ordinary handwriting, and 4 for ink that is not this character at all. */
@@ -24,7 +28,9 @@ export function getShapeError({ fit }: Sample): number {
 /** Positive when the recognizer and the model form together support the sample. */
 export function computeSupport(sample: Sample): number {
   const maxError = MAX_SHAPE_ERROR.atCertainty + MAX_SHAPE_ERROR.perDecade * Math.log10(sample.confidence);
-  return maxError - getShapeError(sample);
+  const support = maxError - getShapeError(sample);
+  // A character that the recognizer reads with certainty is legible, however badly it is shaped.
+  return sample.confidence >= HIGH_CONFIDENCE ? Math.max(support, MIN_CERTAIN_SUPPORT) : support;
 }
 
 function chooseCandidates(readings: readonly Reading[], getPrior: (sample: Sample) => number): Sample[] {
@@ -37,21 +43,40 @@ function chooseCandidates(readings: readonly Reading[], getPrior: (sample: Sampl
     .filter((sample) => computeSupport(sample) > 0);
 }
 
-/** Of samples that claim the same ink, keeps the one that explains the most: 像 rather than its 象. */
-function removeOverlaps(samples: readonly Sample[], targets: readonly string[]): Sample[] {
-  const computeMerit = (sample: Sample) =>
-    2 * Math.log(sample.glyph.pixelCount) +
-    computeSupport(sample) +
-    Math.log(Math.min(1, computeSupport(sample))) +
-    (targets.includes(sample.char) ? 0.5 : 0);
+function claimSameInk(a: Sample, b: Sample): boolean {
+  return computeOverlap(a.glyph.bounds, b.glyph.bounds) >= MAX_OVERLAP;
+}
+
+/** Keeps samples in order of merit, dropping each that conflicts with one already kept. */
+function selectGreedily(
+  samples: readonly Sample[],
+  computeMerit: (sample: Sample) => number,
+  isConflict: (a: Sample, b: Sample) => boolean,
+): Sample[] {
   const selected: Sample[] = [];
   for (const sample of [...samples].sort((a, b) => computeMerit(b) - computeMerit(a))) {
-    const isFree = selected.every(
-      ({ glyph }) => computeOverlap(glyph.bounds, sample.glyph.bounds) < MAX_OVERLAP,
-    );
-    if (isFree) selected.push(sample);
+    if (!selected.some((other) => isConflict(sample, other))) selected.push(sample);
   }
   return selected;
+}
+
+function removeOverlaps(samples: readonly Sample[], targets: readonly string[]): Sample[] {
+  const getLogInk = ({ glyph }: Sample) => Math.log(glyph.pixelCount);
+  // Of several cuts of one character, the cleanest is kept.
+  const cleanestCuts = selectGreedily(
+    samples,
+    (sample) => computeSupport(sample) + 0.5 * getLogInk(sample),
+    (a, b) => a.char === b.char && claimSameInk(a, b),
+  );
+  // Of different characters, the one that explains more ink is kept: 像 rather than its 象.
+  return selectGreedily(
+    cleanestCuts,
+    (sample) =>
+      2 * getLogInk(sample) +
+      1.5 * Math.log(computeSupport(sample)) +
+      (targets.includes(sample.char) ? 0.7 : 3 * Math.log(sample.confidence)),
+    claimSameInk,
+  );
 }
 
 /** Decides which characters are on the page, targets or not. No two of the result claim the same ink. */
@@ -63,13 +88,15 @@ export function selectSamples(
   const selectWithPrior = (getPrior: (sample: Sample) => number) =>
     removeOverlaps(rejectRuleFragments(chooseCandidates(readings, getPrior), page), targets);
   const getTargetPrior = ({ char }: Sample) => (targets.includes(char) ? TARGET_PRIOR : 1);
-  const provisionalSamples = selectWithPrior(getTargetPrior);
+
+  const characterGlyphs = new Set(selectWithPrior(getTargetPrior).map((sample) => sample.glyph));
+  const candidatesByChar = groupBy(
+    readings.filter(({ glyph }) => characterGlyphs.has(glyph)).flatMap((reading) => reading.candidates),
+    (candidate) => candidate.char,
+  );
   return selectWithPrior((sample) => {
-    const copies = provisionalSamples.filter(
-      ({ char, glyph }) => char === sample.char && computeOverlap(glyph.bounds, sample.glyph.bounds) === 0,
-    );
-    // One other copy says little: both may be misreadings, or the page may hold each target once.
-    const copyCount = Math.max(0, computeSum(copies.map((copy) => copy.confidence)) - 1);
-    return getTargetPrior(sample) + COPY_PRIOR * copyCount;
+    const copies = candidatesByChar.get(sample.char)?.filter((copy) => !claimSameInk(copy, sample)) ?? [];
+    const expectedCopyCount = computeSum(copies.map((copy) => copy.confidence));
+    return getTargetPrior(sample) * (1 + COPY_PRIOR * Math.max(0, expectedCopyCount - MIN_COPY_COUNT));
   });
 }

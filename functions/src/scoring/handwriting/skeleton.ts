@@ -71,17 +71,21 @@ function estimateDirection(center: Point, points: readonly Point[]): { cosine: n
 /** Returns the centre lines of the ink in `crop`, scaled to about the size of a model form. */
 export function extractSkeleton(crop: GrayImage): StrokePoint[] {
   const tile = createTile(crop, TILE.size, TILE.inkSize);
-  const { width, data } = blurImage(tile);
-  const peaks = dilateImage(dilateImage({ ...tile, data })).data;
+  const blurred = blurImage(tile);
+  const { width, data } = blurred;
+  const peaks = dilateImage(blurred, 2).data;
   const inkPixels: number[] = [];
-  data.forEach((density, pixel) => {
-    if (density >= MIN_INK_DENSITY && density >= peaks[pixel]! * MIN_FRACTION_OF_PEAK) inkPixels.push(pixel);
-  });
+  for (let pixel = 0; pixel < data.length; pixel++) {
+    if (data[pixel]! >= MIN_INK_DENSITY && data[pixel]! >= peaks[pixel]! * MIN_FRACTION_OF_PEAK)
+      inkPixels.push(pixel);
+  }
   const points = thinPixels(inkPixels, tile).map((pixel) => ({
     x: pixel % width,
     y: Math.floor(pixel / width),
   }));
-  return points.map(({ x, y }) => {
+  // One point per block of 2×2 pixels is as dense as a model form, and halves the time of a fit.
+  const pointsByBlock = new Map(points.map((point) => [(point.y >> 1) * width + (point.x >> 1), point]));
+  return [...pointsByBlock.values()].map(({ x, y }) => {
     const { cosine, sine } = estimateDirection({ x, y }, points);
     return { x, y, cosine, sine, weight: Math.min(1, data[y * width + x]! / FULL_WEIGHT_DENSITY) ** 2 };
   });
