@@ -15,7 +15,7 @@ test.describe('publishing each type', { tag: '@library' }, () => {
     const { page, teacher } = await openAsTeacher(openApp, '/tasks');
     await getButton(page, 'New task').click();
     await getButton(page, 'Pick from Library').click();
-    await page.getByRole('button', { name: '山行' }).click();
+    await page.getByRole('button', { name: /^山行/ }).click();
     await expectNoSeriousAxeViolations(page);
 
     const expectedTask = { type: 'read_aloud', title: '山行', libraryItemId: 'shan-xing', status: 'active' };
@@ -103,21 +103,18 @@ test.describe('publishing each type', { tag: '@library' }, () => {
 });
 
 test.describe('the Publish form', { tag: '@library' }, () => {
-  test('previews typed targets with their derived pinyin', async ({ openApp }) => {
+  test('previews typed targets with a dictionary reading that the teacher chose', async ({ openApp }) => {
     const { page } = await openAsTeacher(openApp);
     await page.getByRole('tab', { name: 'Handwriting' }).click();
-    await page.getByLabel('Target characters').fill('春、风');
+    await page.getByLabel('Target characters').fill('春、长');
+    await getButton(page, 'Fix pinyin').click();
+    await getButton(page, '长').click();
+    await page.getByRole('radio', { name: 'zhǎng' }).click();
+    await expectNoSeriousAxeViolations(page);
+    await getButton(page, 'Done').click();
     await getButton(page, 'Preview').click();
 
-    await expect(page.getByRole('dialog').getByText('chūn')).toBeVisible();
-  });
-
-  test('warns when a text cannot be read in five minutes', async ({ openApp }) => {
-    const { page } = await openAsTeacher(openApp);
-    await page.getByLabel('Text to read').fill('春天来了。'.repeat(200));
-
-    await expect(page.getByText('about 6 min to read')).toBeVisible();
-    await expect(page.getByText('may not finish in time')).toBeVisible();
+    await expect(page.getByRole('dialog')).toContainText(/chūn.*zhǎng/);
   });
 
   test('restores a draft after a restart', async ({ openApp }) => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { parseSyllable } from '../../domain/library/pinyin';
 import { ChipGroup } from '../ui/ChipGroup';
+import { Divider } from '../ui/Divider';
 import { Field } from '../ui/Field';
 import { Spinner } from '../ui/Spinner';
 import { TextField } from '../ui/TextField';
@@ -40,6 +41,7 @@ export function ReadingEditor({
 
   return (
     <>
+      <Divider />
       <Field label={label} accessory={isLoadingAlternatives && <Spinner label={t('common.loading')} />}>
         <ChipGroup
           scroll

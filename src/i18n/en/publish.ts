@@ -10,7 +10,7 @@ export const publish: Translation<typeof source> = {
   submitCorrection: 'Save changes',
   summary: '{{count}} classes · due {{deadline}}',
   summary_one: '1 class · due {{deadline}}',
-  offline: 'Publishing needs a connection. Your draft is kept.',
+  offline: 'Reconnect to publish. Your draft is kept.',
   invalid: 'Fix what is marked in red first.',
   published: 'Published to {{count}} classes',
   published_one: 'Published to 1 class',
