@@ -3,8 +3,8 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { SessionGate } from './app/SessionGate';
+import { AppFrame } from './components/ui/AppFrame';
 import { RecoveryScreen } from './components/ui/RecoveryScreen';
-import { UiProvider } from './components/ui/UiProvider';
 import { startNetworkMonitor } from './device/network';
 import { initializeFirebase, type FirebaseSettings } from './firebase/app';
 import { initializeI18n } from './i18n';
@@ -32,14 +32,14 @@ export function createApp({ firebase, overlay, ...config }: AppOptions): Compone
   return function App() {
     return (
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <UiProvider>
+        <AppFrame>
           <ErrorBoundary
             fallbackRender={({ resetErrorBoundary }) => <RecoveryScreen onRetry={resetErrorBoundary} />}
           >
             <SessionGate />
           </ErrorBoundary>
           {overlay}
-        </UiProvider>
+        </AppFrame>
       </SafeAreaProvider>
     );
   };

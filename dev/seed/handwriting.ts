@@ -1,5 +1,5 @@
 import type { HandwritingEvidence, HandwritingSubScores } from '../../src/domain/entities';
-import { drawPage } from '../pages/drawPage';
+import { drawPage, type DrawnPage, type PageOptions } from '../pages/drawPage';
 import type { MediaFile } from './attempts';
 
 export interface HandwritingSampleOptions {
@@ -11,6 +11,15 @@ export interface HandwritingSampleOptions {
   seed?: number;
 }
 
+const pagesByOptions = new Map<string, Promise<DrawnPage>>();
+
+function getCachedPage(options: PageOptions): Promise<DrawnPage> {
+  const cacheKey = JSON.stringify(options);
+  const page = pagesByOptions.get(cacheKey) ?? drawPage(options);
+  pagesByOptions.set(cacheKey, page);
+  return page;
+}
+
 /** Draws a page and returns it with planted evidence that points at its characters. */
 export async function createHandwritingSample(
   options: HandwritingSampleOptions,
@@ -18,7 +27,7 @@ export async function createHandwritingSample(
   const { targetChars, getSubScores, missingIndexes = [], jitter, seed } = options;
   const cells = [...targetChars].map((char, index) => (missingIndexes.includes(index) ? ' ' : char));
   const writtenIndexes = [...cells.keys()].filter((index) => !missingIndexes.includes(index));
-  const { jpeg, width, height, boxes } = await drawPage({ characters: cells.join(''), jitter, seed });
+  const { jpeg, width, height, boxes } = await getCachedPage({ characters: cells.join(''), jitter, seed });
   const matches = writtenIndexes.flatMap((index, boxIndex) => {
     const box = boxes[boxIndex];
     return box ? [{ index, photoIndex: 0, box, ...getSubScores(index) }] : [];

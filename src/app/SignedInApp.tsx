@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FlowerCelebration } from '../components/reports/FlowerCelebration';
 import { ErrorState } from '../components/ui/ErrorState';
 import { Screen } from '../components/ui/Screen';
+import { UiProvider } from '../components/ui/UiProvider';
 import { AccountContext } from '../hooks/useAccount';
 import { useFamilyBackgroundWork } from '../hooks/useFamilyBackgroundWork';
 import { useLiveDocument } from '../hooks/useLive';
@@ -19,7 +20,7 @@ function FamilyOverlay() {
   return <FlowerCelebration />;
 }
 
-export default function SignedInApp({ userId }: { userId: string }) {
+function AccountGate({ userId }: { userId: string }) {
   const { t } = useTranslation();
   const account = useLiveDocument('users', userId);
   const user = getLiveData(account);
@@ -43,10 +44,18 @@ export default function SignedInApp({ userId }: { userId: string }) {
 
   return (
     <AccountContext value={user}>
-      <GestureHandlerRootView>
-        <RootNavigator role={user.role} />
-        {user.role === 'parent' && <FamilyOverlay />}
-      </GestureHandlerRootView>
+      <RootNavigator role={user.role} />
+      {user.role === 'parent' && <FamilyOverlay />}
     </AccountContext>
+  );
+}
+
+export default function SignedInApp({ userId }: { userId: string }) {
+  return (
+    <GestureHandlerRootView>
+      <UiProvider>
+        <AccountGate userId={userId} />
+      </UiProvider>
+    </GestureHandlerRootView>
   );
 }

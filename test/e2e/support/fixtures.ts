@@ -1,15 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
-import {
-  test as base,
-  chromium,
-  expect,
-  type Browser,
-  type BrowserContext,
-  type Page,
-} from '@playwright/test';
+import { test as base, chromium, expect, type Page } from '@playwright/test';
 
 import type { Account } from '../../../dev/seed/accounts';
 import { getLaunchOptions, PHONE_CONTEXT } from './browser';
+import { trackFirestoreChannels } from './firestoreChannels';
 import { createSignedInStorage } from './session';
 
 export interface OpenAppOptions {
@@ -33,7 +27,7 @@ const NETWORK_LOG_LINE = /^Failed to load resource/;
 
 export const test = base.extend<{ openApp: OpenApp }>({
   openApp: async ({ browser: sharedBrowser }, provide) => {
-    const resources: (Browser | BrowserContext)[] = [];
+    const cleanupSteps: (() => Promise<unknown>)[] = [];
     const consoleErrors: string[] = [];
 
     await provide(async ({ account, path = '/', language = 'en', microphone, width, animate } = {}) => {
@@ -50,8 +44,8 @@ export const test = base.extend<{ openApp: OpenApp }>({
         ],
         storageState: account && (await createSignedInStorage(account.token)),
       });
-      resources.push(context);
-      if (browser !== sharedBrowser) resources.push(browser);
+      cleanupSteps.push(() => context.close(), trackFirestoreChannels(context));
+      if (browser !== sharedBrowser) cleanupSteps.push(() => browser.close());
 
       context.on('weberror', (webError) =>
         consoleErrors.push(webError.error().stack ?? webError.error().message),
@@ -61,14 +55,14 @@ export const test = base.extend<{ openApp: OpenApp }>({
           consoleErrors.push(message.text());
       });
       // Against a development server, Fast Refresh would reload the page in the middle of a test.
-      await context.routeWebSocket(/\/(hot|message)/, () => {});
+      await context.routeWebSocket(/\/(hot|message|expo-dev-plugins)/, () => {});
 
       const page = await context.newPage();
       await page.goto(path);
       return page;
     });
 
-    for (const resource of resources) await resource.close();
+    for (const cleanUp of cleanupSteps) await cleanUp();
     expect(consoleErrors, 'console errors').toEqual([]);
   },
 });
