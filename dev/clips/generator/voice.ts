@@ -14,6 +14,9 @@ const TONE_SUFFIXES = ['1', '', '2', '3', '4'];
 const PCM_OPTIONS = ['-f', 's16le', '-ac', '1', '-ar', String(SAMPLE_RATE)];
 /** Plays a syllable 10% faster and higher, which is closer to a child's voice. */
 const SPEED_FILTER = `aresample=${SAMPLE_RATE},asetrate=${1.1 * SAMPLE_RATE}`;
+/** The recordings start at the release of a stop or affricate, without the silent closure before it. */
+const STOP_INITIAL = /^[bpdtgkjqzc]/;
+const CLOSURE_MS = 50;
 const BYTES_PER_MS = SAMPLES_PER_MS * Int16Array.BYTES_PER_ELEMENT;
 
 /** A recording that is built by appending syllables and silences. */
@@ -30,6 +33,7 @@ export class Utterance {
 
   /** `syllable` is tone-marked pinyin. */
   appendSyllable(syllable: string): void {
+    if (STOP_INITIAL.test(syllable)) this.appendSilence(CLOSURE_MS);
     const options = ['-v', 'error', '-i', findRecording(syllable), '-af', SPEED_FILTER, ...PCM_OPTIONS, '-'];
     this.pcm = Buffer.concat([this.pcm, execFileSync('ffmpeg', options)]);
   }
