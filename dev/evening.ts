@@ -1,5 +1,4 @@
 /** `npm run dev:evening`: the demo school's families submit a new task through the real callables. */
-import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
@@ -13,7 +12,7 @@ import { findDemoTeacher } from './demo/seedDemoSchool';
 import { getDifficulty } from './demo/students';
 import { DEV_PROFILE, getUrls } from './profiles';
 import { buildReadingContent, publishTasks } from './seed/tasks';
-import { createHttpClient } from './stack/httpClient';
+import { buildSubmissionRequest, createHttpClient } from './stack/httpClient';
 import { connectLocalBackend, type LocalBackend } from './stack/localBackend';
 import { runWithServices, StartupError, stopServicesAndExit } from './stack/processes';
 
@@ -43,13 +42,7 @@ async function simulateFamily(
   await sleep(0.15 * durationMs);
   await reportProgress({ activity: 'uploading', takeCount: 1, lastTakeAt: Date.now() });
   const key = await client.upload(readClip(selectReadingClip(task.libraryItemId, getDifficulty(student))));
-  await client.call('scoreSubmission', {
-    requestId: randomUUID(),
-    taskId: task.id,
-    taskRevision: task.revision,
-    studentId: student.id,
-    mediaKeys: [key],
-  });
+  await client.call('scoreSubmission', buildSubmissionRequest(task, student, key));
   await reportProgress({ activity: 'idle' });
 }
 

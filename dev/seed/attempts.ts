@@ -4,6 +4,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { buildOwnership } from '../../functions/src/database/ids';
 import { getDocument } from '../../functions/src/database/queries';
+import { pickShard } from '../../functions/src/database/shards';
 import {
   createBlankReport,
   deriveSubmissionState,
@@ -104,6 +105,7 @@ export async function storeAttempt(
     byteCount: file.bytes.length,
     state: 'attached',
     expiresAt: null,
+    shard: pickShard(),
   });
   batch.update(taskStats.doc(task.id), { submittedStudentIds: FieldValue.arrayUnion(student.id) });
   if (report) batch.create(reports.doc(report.id), report);

@@ -93,3 +93,13 @@ export async function publishTasks(
     }),
   );
 }
+
+export async function publishTask(
+  backend: LocalBackend,
+  schoolClass: SchoolClass,
+  options?: TaskOptions,
+): Promise<Task> {
+  const [task] = await publishTasks(backend, [schoolClass], options);
+  if (!task) throw new Error(`publishTasks returned no task for classId ${schoolClass.id}`);
+  return task;
+}

@@ -1,4 +1,5 @@
 import type { CallName, CallRequest, CallResponse } from '../../src/domain/calls';
+import type { Student, Task } from '../../src/domain/entities';
 import { getUrls, type Profile } from '../profiles';
 import type { MediaFile } from '../seed/attempts';
 
@@ -40,5 +41,19 @@ export async function createHttpClient(profile: Profile, customToken: string): P
       await sendRequest(target.url, { method: 'PUT', headers: target.headers, body: new Uint8Array(bytes) });
       return key;
     },
+  };
+}
+
+export function buildSubmissionRequest(
+  task: Task,
+  student: Student,
+  mediaKey: string,
+): CallRequest<'scoreSubmission'> {
+  return {
+    requestId: crypto.randomUUID(),
+    taskId: task.id,
+    taskRevision: task.revision,
+    studentId: student.id,
+    mediaKeys: [mediaKey],
   };
 }

@@ -25,7 +25,7 @@ export async function startTestStack(): Promise<LocalBackend> {
     await warmUpFunctions(TEST_PROFILE);
   }
 
-  await Promise.all([startBackend(), buildWebApp()]);
+  await Promise.all([startBackend(), buildWebApp('dev/app')]);
   await serveWebBuild(TEST_PROFILE);
   return backend;
 }

@@ -42,9 +42,9 @@ export async function startExpoDevServer(
   await (await fetch(`${webUrl}${bundlePath}`)).arrayBuffer();
 }
 
-/** Builds the dev entry for production. */
-export async function buildWebApp(): Promise<void> {
-  const exitCode = await runNodeScript([EXPO_CLI, 'export', 'dev/app', '--platform=web']);
+/** Builds the Expo project in `projectDirectory` for production, into its `dist` directory. */
+export async function buildWebApp(projectDirectory: string): Promise<void> {
+  const exitCode = await runNodeScript([EXPO_CLI, 'export', projectDirectory, '--platform=web']);
   if (exitCode !== 0) throw new StartupError(`expo export exited with code ${exitCode}.`);
 }
 

@@ -15,8 +15,8 @@ const VIEWPORTS = [
 const SERVER_TIMEOUT_MS = 15_000;
 /** Time for layout and images after the data has arrived. */
 const RENDER_DELAY_MS = 300;
-/** A screen that loads no list. */
-const START_PATH = '/privacy';
+/** A tab that preloads no other screen's list. */
+const START_PATH = '/me';
 
 async function openScreen(page: Page, path: string, state: string): Promise<void> {
   await navigateInApp(page, path);

@@ -27,10 +27,8 @@ export const createFamily = (schoolClass: SchoolClass, options?: accounts.Family
 export const publishTasks = (classes: [SchoolClass, ...SchoolClass[]], options?: tasks.TaskOptions) =>
   tasks.publishTasks(backend, classes, options);
 
-export async function publishTask(schoolClass: SchoolClass, options?: tasks.TaskOptions): Promise<Task> {
-  const [task] = await publishTasks([schoolClass], options);
-  return task;
-}
+export const publishTask = (schoolClass: SchoolClass, options?: tasks.TaskOptions) =>
+  tasks.publishTask(backend, schoolClass, options);
 
 /** Creates a teacher, her class, and one family per name. `parent` and `student` are the first family's. */
 export async function createClassroom(studentNames = ['小明']) {
