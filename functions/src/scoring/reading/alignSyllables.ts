@@ -5,7 +5,7 @@ import { isClear, type Observation } from '../speech/observation';
 // one, so a repeated line or a self-correction is passed over. Speech before and after the text is free.
 
 const SUBSTITUTION_COST = 7;
-const SKIP_OPEN_COST = 7.7;
+const SKIP_OPEN_COST = 9;
 const SKIP_EXTEND_COST = 5.5;
 const INSERTION_OPEN_COST = 2.5;
 const INSERTION_EXTEND_COST = 0.15;
@@ -20,6 +20,7 @@ const PASS = 3;
 
 export interface AlignedPair {
   syllable: ExpectedSyllable;
+  syllableIndex: number;
   observation: Observation;
   observationIndex: number;
 }
@@ -56,7 +57,12 @@ export function alignSyllables(
     else {
       row--;
       column--;
-      pairs.push({ syllable: expected[column]!, observation: observations[row]!, observationIndex: row });
+      pairs.push({
+        syllable: expected[column]!,
+        syllableIndex: column,
+        observation: observations[row]!,
+        observationIndex: row,
+      });
     }
     if (pointer !== PASS) state = pointer;
   }

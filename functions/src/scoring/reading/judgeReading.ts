@@ -1,11 +1,11 @@
 import type { ReadingEvidence, UnscorableReason, Verdict } from '../../../../src/domain/entities';
 import { getScoredCharacters } from '../../../../src/domain/text';
 import type { ReadingRequest } from '../../ports/Scorer';
-import { listExpectedSyllables } from '../speech/expectedSyllables';
+import { listExpectedSyllables, type ExpectedSyllable } from '../speech/expectedSyllables';
 import type { RecognizedSpeech } from '../speech/recognizeSpeech';
 import { findExtraIndexes } from './findExtras';
 import { findPauses } from './findPauses';
-import { findRefusalReason } from './findRefusal';
+import { findUnscorableReason } from './findUnscorableReason';
 import { matchSyllables, type SyllableMatch } from './matchSyllables';
 
 type ReadingText = Pick<ReadingRequest, 'text' | 'pinyin'>;
@@ -20,10 +20,10 @@ export function judgeReading(
 ): ReadingEvidence | UnscorableReason {
   const expected = listExpectedSyllables(reading.text, reading.pinyin, speech.inventory);
   const matches = matchSyllables(expected, speech.observations);
-  const refusalReason = findRefusalReason(matches, expected.length, speech.observations);
-  if (refusalReason) return refusalReason;
+  const unscorableReason = findUnscorableReason(matches, expected.length, speech);
+  if (unscorableReason) return unscorableReason;
 
-  const verdicts = judgeCharacters(reading, matches);
+  const verdicts = judgeCharacters(reading.text, expected, matches);
   const listIndexes = (verdict: Verdict) =>
     [...verdicts.keys()].filter((index) => verdicts[index] === verdict);
   return {
@@ -40,22 +40,25 @@ export function judgeReading(
   };
 }
 
-function judgeCharacters({ text, pinyin }: ReadingText, matches: readonly SyllableMatch[]): Verdict[] {
-  const characters = getScoredCharacters(text);
-  const verdicts = characters.map((): Verdict => 'missing');
+function judgeCharacters(
+  text: string,
+  expected: readonly ExpectedSyllable[],
+  matches: readonly SyllableMatch[],
+): Verdict[] {
+  const verdicts = new Map(
+    expected.map(({ characterIndex }): [number, Verdict] => [characterIndex, 'missing']),
+  );
   // A digit can have several syllables. One correct syllable is enough, as numbers are read in several ways.
-  for (const { expected, isCorrect } of matches) {
-    if (verdicts[expected.characterIndex] !== 'correct')
-      verdicts[expected.characterIndex] = isCorrect ? 'correct' : 'wrong';
+  for (const match of matches) {
+    const index = match.expected.characterIndex;
+    if (verdicts.get(index) !== 'correct') verdicts.set(index, match.isCorrect ? 'correct' : 'wrong');
   }
-  characters.forEach((character, index) => {
-    const previousVerdict = verdicts[index - 1];
-    // The 0 of "20" is silent, and the 儿 of 一会儿 merges into the syllable before it.
-    if (!pinyin[index]) verdicts[index] = previousVerdict ?? 'correct';
-    if (character === '儿' && verdicts[index] === 'missing' && previousVerdict === 'correct')
-      verdicts[index] = 'correct';
+  // A character with no syllable of its own, such as the 0 of "20", shares the verdict of the one before it.
+  let verdict: Verdict = 'correct';
+  return getScoredCharacters(text).map((_, index) => {
+    verdict = verdicts.get(index) ?? verdict;
+    return verdict;
   });
-  return verdicts;
 }
 
 /** A character without a match gets the offset of the next match, or the end of the last one. */

@@ -5,6 +5,7 @@ import { alignSyllables } from './alignSyllables';
 /** A syllable of the text for which something was heard. */
 export interface SyllableMatch {
   expected: ExpectedSyllable;
+  syllableIndex: number;
   timeMs: number;
   cost: number;
   isCorrect: boolean;
@@ -13,7 +14,7 @@ export interface SyllableMatch {
 }
 
 /** The operating point: a lower value catches more mistakes and marks more correct syllables wrong. */
-export const MAX_CORRECT_COST = 6.7;
+export const MAX_CORRECT_COST = 6.6;
 /** A match with no adjacent match was picked from several observations, so it is weaker evidence. */
 const ISOLATION_COST = 2.5;
 
@@ -27,16 +28,12 @@ export function matchSyllables(
     const previousIndex = pairs[index - 1]?.observationIndex ?? observationIndex;
     return observations.slice(previousIndex + 1, observationIndex).filter(isClear);
   });
-  return pairs.map(({ syllable, observation }, index) => {
+  return pairs.flatMap(({ syllable, syllableIndex, observation }, index) => {
     const insertions = insertionRuns[index] ?? [];
     const hasAdjacentMatch = (index > 0 && insertions.length === 0) || insertionRuns[index + 1]?.length === 0;
     const cost = computeMatchCost(syllable, observation) + (hasAdjacentMatch ? 0 : ISOLATION_COST);
-    return {
-      expected: syllable,
-      timeMs: observation.timeMs,
-      cost,
-      isCorrect: cost <= MAX_CORRECT_COST,
-      insertions,
-    };
+    const isCorrect = cost <= MAX_CORRECT_COST;
+    if (!isCorrect && !isClear(observation)) return [];
+    return { expected: syllable, syllableIndex, timeMs: observation.timeMs, cost, isCorrect, insertions };
   });
 }

@@ -1,5 +1,5 @@
 import { splitSyllables, toTonelessPinyin } from '../../../../src/domain/library/pinyin';
-import { getScoredCharacters } from '../../../../src/domain/text';
+import { tokenizeText } from '../../../../src/domain/text';
 import type { Observation } from './observation';
 import { listSyllables, type SyllableInventory } from './syllableInventory';
 
@@ -24,6 +24,8 @@ const EQUIVALENT_READINGS: Record<string, string[]> = {
   2: ['er', 'liang'],
 };
 
+const ERHUA_SUFFIX = '儿';
+
 /** Another dictionary reading is accepted when it is heard clearly, because a derived reading can be wrong. */
 const ALTERNATIVE_READING_WEIGHT = 0.05;
 /** A syllable that the model cannot output matches any clear observation, with this likelihood. */
@@ -35,21 +37,31 @@ export function listExpectedSyllables(
   pinyin: readonly string[],
   inventory: SyllableInventory,
 ): ExpectedSyllable[] {
-  return getScoredCharacters(text).flatMap((character, characterIndex) =>
-    splitSyllables(pinyin[characterIndex] ?? '').map((syllable) => ({
-      characterIndex,
-      readings: listAcceptedReadings(character, toTonelessPinyin(syllable), inventory),
-    })),
-  );
+  const tokens = tokenizeText(text);
+  return tokens.flatMap(({ char, index }, offset) => {
+    // A suffix 儿 can merge into the syllable before it, which may then be heard as "er".
+    const isSuffix = char === ERHUA_SUFFIX && typeof tokens[offset - 1]?.index === 'number';
+    if (index === null || isSuffix) return [];
+    const variants = [
+      ...(EQUIVALENT_READINGS[char.normalize('NFKC')] ?? []),
+      ...(tokens[offset + 1]?.char === ERHUA_SUFFIX ? ['er'] : []),
+    ];
+    return splitSyllables(pinyin[index] ?? '')
+      .map(toTonelessPinyin)
+      .map((syllable) => ({
+        characterIndex: index,
+        readings: inventory.syllables.includes(syllable)
+          ? weighReadings(char, [syllable, ...variants], inventory)
+          : [],
+      }));
+  });
 }
 
-function listAcceptedReadings(
+function weighReadings(
   character: string,
-  givenSyllable: string,
+  correctSyllables: string[],
   { syllables, relativePriors }: SyllableInventory,
 ): ExpectedSyllable['readings'] {
-  if (!syllables.includes(givenSyllable)) return [];
-  const correctSyllables = [givenSyllable, ...(EQUIVALENT_READINGS[character.normalize('NFKC')] ?? [])];
   return [...new Set([...correctSyllables, ...listSyllables(character)])].flatMap((syllable) => {
     const id = syllables.indexOf(syllable);
     const prior = relativePriors[id];

@@ -1,3 +1,4 @@
+import { computeRms } from '../audio/levels';
 import type { Recording } from '../audio/loadRecording';
 import { getDurationMs, listGaps, SAMPLES_PER_MS, sliceSamples, type Interval } from '../audio/samples';
 
@@ -46,8 +47,7 @@ export function extractExcerpt({ samples, speechIntervals }: Recording, maxDurat
 
 /** Returns the factor that brings `speech` to the level that the model hears best. */
 export function computeGain(speech: Int16Array): number {
-  const rms = Math.sqrt(speech.reduce((sum, sample) => sum + sample * sample, 0) / speech.length);
-  return Math.min(TARGET_RMS / rms, MAX_GAIN);
+  return Math.min(TARGET_RMS / computeRms(speech), MAX_GAIN);
 }
 
 /** Applies `gain` and dither. The dither has a fixed seed, so a recording always gets the same score. */

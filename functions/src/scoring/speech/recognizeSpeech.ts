@@ -1,3 +1,4 @@
+import { estimateSignalToNoiseDb } from '../audio/levels';
 import type { Recording } from '../audio/loadRecording';
 import { getDurationMs, SAMPLES_PER_MS, sliceSamples, type Interval } from '../audio/samples';
 import type { AcousticModel } from './acousticModel';
@@ -10,6 +11,7 @@ import type { SyllableInventory } from './syllableInventory';
 export interface RecognizedSpeech {
   durationMs: number;
   speechIntervals: Interval[];
+  signalToNoiseDb: number;
   /** In time order. */
   observations: Observation[];
   inventory: SyllableInventory;
@@ -66,7 +68,13 @@ export async function recognizeSpeech(model: AcousticModel, recording: Recording
       });
     }
   }
-  return { durationMs, speechIntervals: recording.speechIntervals, observations, inventory: model.inventory };
+  return {
+    durationMs,
+    speechIntervals: recording.speechIntervals,
+    signalToNoiseDb: estimateSignalToNoiseDb(recording.samples),
+    observations,
+    inventory: model.inventory,
+  };
 }
 
 async function runPass(
