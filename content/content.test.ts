@@ -43,7 +43,10 @@ describe('library items', () => {
 
   it('each prefill a task that the server accepts', () => {
     const rejectedItems = items.filter((libraryItem) => {
-      const draft = createInitialDraft({ kind: 'library', itemId: libraryItem.id }, { classes: [], libraryItem, template: null });
+      const draft = createInitialDraft(
+        { kind: 'library', itemId: libraryItem.id },
+        { classes: [], libraryItem, template: null },
+      );
       return !taskContentSchema.safeParse(parseDraftContent(draft).content).success;
     });
     expect(listIds(rejectedItems)).toEqual([]);
@@ -55,7 +58,9 @@ describe('classics', () => {
     ['poem', 111],
     ['prose', 16],
   ])('include every textbook %s (%i)', (form, expectedCount) => {
-    expect(classics.filter((classic) => classic.form === form && classic.grade !== null)).toHaveLength(expectedCount);
+    expect(classics.filter((classic) => classic.form === form && classic.grade !== null)).toHaveLength(
+      expectedCount,
+    );
   });
 
   it('mark the 75 curriculum poems', () => {
@@ -63,7 +68,9 @@ describe('classics', () => {
   });
 
   it.each(['三字经', '千字文', '弟子规', '声律启蒙', '论语'])('include several parts of %s', (work) => {
-    expect(classics.filter((classic) => classic.title.startsWith(`${work}·`)).length).toBeGreaterThanOrEqual(8);
+    expect(classics.filter((classic) => classic.title.startsWith(`${work}·`)).length).toBeGreaterThanOrEqual(
+      8,
+    );
   });
 
   it('each fit one recording at their lowest grade', () => {
@@ -110,12 +117,16 @@ describe('books', () => {
   });
 
   it('have either no key terms or enough to judge a retelling', () => {
-    const sparseBooks = books.filter(({ keyTerms }) => keyTerms.length > 0 && keyTerms.length < LIMITS.keyTermCount.min);
+    const sparseBooks = books.filter(
+      ({ keyTerms }) => keyTerms.length > 0 && keyTerms.length < LIMITS.keyTermCount.min,
+    );
     expect(listIds(sparseBooks)).toEqual([]);
   });
 
   it('number their chapters consecutively from 1', () => {
-    expect(listIds(books.filter((book) => book.chapters?.some((chapter, index) => chapter.no !== index + 1)))).toEqual([]);
+    expect(
+      listIds(books.filter((book) => book.chapters?.some((chapter, index) => chapter.no !== index + 1))),
+    ).toEqual([]);
   });
 });
 

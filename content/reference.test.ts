@@ -8,10 +8,25 @@ import { getScoredCharacters } from '../src/domain/text';
 
 interface ReferenceFiles {
   classics: {
-    items: { kind: string; title: string; author: string; dynasty: string; grade: number | null; term: number | null; curriculum2022: boolean; text: string; work?: string }[];
+    items: {
+      kind: string;
+      title: string;
+      author: string;
+      dynasty: string;
+      grade: number | null;
+      term: number | null;
+      curriculum2022: boolean;
+      text: string;
+      work?: string;
+    }[];
   };
   readings: {
-    lines: { field: 'text' | 'title' | 'author'; title: string; line: string; readings: { index: number; expected: string }[] }[];
+    lines: {
+      field: 'text' | 'title' | 'author';
+      title: string;
+      line: string;
+      readings: { index: number; expected: string }[];
+    }[];
   };
   'reading-list': {
     ministryList: { title: string; author: string | null; gradeBand: string; category: string }[];
@@ -23,7 +38,7 @@ interface ReferenceFiles {
   };
 }
 
-const { REFERENCE_DIR = '' } = process.env;
+const REFERENCE_DIR = process.env.REFERENCE_DIR ?? '';
 const describeWithReference = REFERENCE_DIR ? describe : describe.skip;
 
 /** Misprints in the reference, with the wording that the library uses. */
@@ -45,16 +60,30 @@ describeWithReference('the library, against the data in REFERENCE_DIR', () => {
   it('has the text, author and textbook volume of every poem and prose piece', () => {
     for (const expected of readReference('classics').items.filter((item) => !item.work)) {
       const { kind, title, author, dynasty, grade, term, text, curriculum2022 } = expected;
-      expect(classics.find((classic) => classic.text === text)).toMatchObject({ form: kind, title, author, dynasty, grade, term, isCurriculumPoem: curriculum2022 });
+      expect(classics.find((classic) => classic.text === text)).toMatchObject({
+        form: kind,
+        title,
+        author,
+        dynasty,
+        grade,
+        term,
+        isCurriculumPoem: curriculum2022,
+      });
     }
   });
 
   it('takes each primer part from a continuous passage of its work', () => {
     const referenceText = Object.entries(CORRECTIONS).reduce(
       (text, [misprint, correction]) => text.replace(misprint, correction),
-      removePunctuation(readReference('classics').items.map((item) => (item.work ? item.text : '')).join('')),
+      removePunctuation(
+        readReference('classics')
+          .items.map((item) => (item.work ? item.text : ''))
+          .join(''),
+      ),
     );
-    const differingParts = classics.filter((classic) => classic.form === 'primer' && !referenceText.includes(removePunctuation(classic.text)));
+    const differingParts = classics.filter(
+      (classic) => classic.form === 'primer' && !referenceText.includes(removePunctuation(classic.text)),
+    );
     expect(differingParts.map((classic) => classic.id)).toEqual([]);
   });
 
@@ -75,27 +104,41 @@ describeWithReference('the library, against the data in REFERENCE_DIR', () => {
           return readings.map(({ index }) => syllables[index]).join(' ');
         });
       const expectedReading = readings.map(({ expected }) => expected).join(' ');
-      expect({ phrase, readings: [...new Set(actualReadings)] }).toEqual({ phrase, readings: [expectedReading] });
+      expect({ phrase, readings: [...new Set(actualReadings)] }).toEqual({
+        phrase,
+        readings: [expectedReading],
+      });
     }
   });
 
   it("has the author, grade band and category of every title on the ministry's list", () => {
     for (const { title, author, gradeBand, category } of readReference('reading-list').ministryList) {
-      expect(findBook(title)).toMatchObject({ author: author ?? '', gradeBand, category, readingLists: expect.arrayContaining(['ministry']) });
+      expect(findBook(title)).toMatchObject({
+        author: author ?? '',
+        gradeBand,
+        category,
+        readingLists: expect.arrayContaining(['ministry']),
+      });
     }
   });
 
   it('has every 快乐读书吧 book in its volume', () => {
     for (const { grade, term, books } of readReference('reading-list').happyReading) {
       for (const { title } of books) {
-        expect(findBook(title)).toMatchObject({ grade, term, readingLists: expect.arrayContaining(['textbook']) });
+        expect(findBook(title)).toMatchObject({
+          grade,
+          term,
+          readingLists: expect.arrayContaining(['textbook']),
+        });
       }
     }
   });
 
   it('has every known chapter list', () => {
     for (const { title, numberedOnly, chapters } of readReference('reading-list').chapterLists) {
-      const expectedChapters = chapters.map((chapter) => (numberedOnly ? { no: chapter.no } : { no: chapter.no, title: chapter.title }));
+      const expectedChapters = chapters.map((chapter) =>
+        numberedOnly ? { no: chapter.no } : { no: chapter.no, title: chapter.title },
+      );
       expect(findBook(title)).toMatchObject({ chapters: expectedChapters });
     }
   });
@@ -103,7 +146,11 @@ describeWithReference('the library, against the data in REFERENCE_DIR', () => {
   it('has the lesson characters of exactly the current volumes', () => {
     const expectedVolumes = readReference('writing-characters')
       .volumes.filter((volume) => volume.status === 'current')
-      .map(({ grade, term, lessons }) => ({ grade, term, lessons: lessons.map(({ characters }) => ({ characters })) }));
+      .map(({ grade, term, lessons }) => ({
+        grade,
+        term,
+        lessons: lessons.map(({ characters }) => ({ characters })),
+      }));
     expect(TEXTBOOK_VOLUMES).toMatchObject(expectedVolumes);
   });
 });

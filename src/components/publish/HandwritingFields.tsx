@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getDistinctIdeographs, parseTargetCharacters } from '../../domain/input/freeText';
+import { getDistinctIdeographs } from '../../domain/input/freeText';
 import { LIMITS } from '../../domain/limits';
 import type { Passage, PassageSource } from '../../domain/publish/draft';
 import { createPassage, getCurrentSource, toPassageSource } from '../../domain/publish/passage';
@@ -11,13 +11,13 @@ import { formatError } from '../../i18n/format';
 import { layout } from '../../theme/layout';
 import { LibraryPickerSheet } from '../library/LibraryPickerSheet';
 import { Button } from '../ui/Button';
-import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { TextField } from '../ui/TextField';
 import { CharacterPickerSheet } from './CharacterPickerSheet';
 import { LessonPickerSheet } from './LessonPickerSheet';
-import { PinyinTool } from './PinyinTool';
+import { PinyinChip } from './PinyinChip';
 import type { SectionProps } from './sectionProps';
+import { SheetChip } from './SheetChip';
 
 export function HandwritingFields({
   section: passage,
@@ -27,17 +27,11 @@ export function HandwritingFields({
   onReplace,
 }: SectionProps<Passage>) {
   const { t } = useTranslation();
-  const [openSheet, setOpenSheet] = useState<'library' | 'lessons' | 'characters' | null>(null);
-  const targets = parseTargetCharacters(passage.text);
+  const [openSheet, setOpenSheet] = useState<'library' | 'lessons' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
   function selectSource(source: PassageSource) {
     onReplace(createPassage('handwriting', source));
-    closeSheet();
-  }
-
-  function applySelection(selection: Passage) {
-    onChange(selection);
     closeSheet();
   }
 
@@ -75,15 +69,15 @@ export function HandwritingFields({
       {passage.text !== '' && (
         <ChipRow>
           {getCurrentSource('handwriting', passage) && (
-            <Chip
+            <SheetChip
               icon="grid"
               label={t('publish.handwriting.chooseCharacters')}
-              onPress={() => setOpenSheet('characters')}
+              renderSheet={(onClose) => (
+                <CharacterPickerSheet passage={passage} onDone={onChange} onClose={onClose} />
+              )}
             />
           )}
-          {targets.ok && (
-            <PinyinTool type="handwriting" passage={passage} text={targets.value} onChange={onChange} />
-          )}
+          <PinyinChip type="handwriting" passage={passage} onChange={onChange} />
         </ChipRow>
       )}
       {openSheet === 'library' && (
@@ -99,9 +93,6 @@ export function HandwritingFields({
           onSelect={(lesson) => selectSource(getLessonSource(lesson))}
           onClose={closeSheet}
         />
-      )}
-      {openSheet === 'characters' && (
-        <CharacterPickerSheet passage={passage} onDone={applySelection} onClose={closeSheet} />
       )}
     </>
   );

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { MINUTE_MS } from '../../domain/durations';
 import type { LibraryItem } from '../../domain/entities';
-import { parseTaskText } from '../../domain/input/freeText';
 import { LIMITS } from '../../domain/limits';
 import type { Passage } from '../../domain/publish/draft';
 import { listSentences } from '../../domain/publish/excerpt';
@@ -19,8 +18,9 @@ import { ChipRow } from '../ui/ChipRow';
 import { Notice } from '../ui/Notice';
 import { TextField } from '../ui/TextField';
 import { ExcerptSheet } from './ExcerptSheet';
-import { PinyinTool } from './PinyinTool';
+import { PinyinChip } from './PinyinChip';
 import type { SectionProps } from './sectionProps';
+import { SheetChip } from './SheetChip';
 import { SourceText } from './SourceText';
 
 export function ReadAloudFields({
@@ -31,16 +31,14 @@ export function ReadAloudFields({
   onReplace,
 }: SectionProps<Passage>) {
   const { t } = useTranslation();
-  const [openSheet, setOpenSheet] = useState<'library' | 'excerpt' | null>(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isEditing, setIsEditing] = useState(false);
   const shownSource = isEditing || errors.text ? null : getCurrentSource('read_aloud', passage);
-  const parsedText = parseTaskText(passage.text);
-  const closeSheet = () => setOpenSheet(null);
 
   function selectItem(item: LibraryItem) {
     if (item.kind === 'classic') onReplace(createPassage('read_aloud', toPassageSource(item)));
     setIsEditing(false);
-    closeSheet();
+    setIsPickerOpen(false);
   }
 
   function editText(text: string) {
@@ -48,15 +46,10 @@ export function ReadAloudFields({
     onChange({ ...passage, text, untrimmedText: null });
   }
 
-  function applyExcerpt(excerpt: Passage) {
-    onChange(excerpt);
-    closeSheet();
-  }
-
   return (
     <>
       {shownSource ? (
-        <SourceText source={shownSource} text={passage.text} onPressChange={() => setOpenSheet('library')} />
+        <SourceText source={shownSource} text={passage.text} onPressChange={() => setIsPickerOpen(true)} />
       ) : (
         <>
           <Button
@@ -64,7 +57,7 @@ export function ReadAloudFields({
             size="small"
             icon="book-open"
             label={t('publish.pickFromLibrary')}
-            onPress={() => setOpenSheet('library')}
+            onPress={() => setIsPickerOpen(true)}
           />
           <TextField
             kai
@@ -92,26 +85,23 @@ export function ReadAloudFields({
           )}
           <ChipRow>
             {listSentences(passage).length > 1 && (
-              <Chip
+              <SheetChip
                 icon="scissors"
                 label={t('publish.excerpt.open')}
-                onPress={() => setOpenSheet('excerpt')}
+                renderSheet={(onClose) => (
+                  <ExcerptSheet passage={passage} grade={grade} onDone={onChange} onClose={onClose} />
+                )}
               />
             )}
-            {parsedText.ok && (
-              <PinyinTool type="read_aloud" passage={passage} text={parsedText.value} onChange={onChange} />
-            )}
+            <PinyinChip type="read_aloud" passage={passage} onChange={onChange} />
             {shownSource && (
               <Chip icon="edit-2" label={t('common.actions.edit')} onPress={() => setIsEditing(true)} />
             )}
           </ChipRow>
         </>
       )}
-      {openSheet === 'library' && (
-        <LibraryPickerSheet kind="classic" onSelect={selectItem} onClose={closeSheet} />
-      )}
-      {openSheet === 'excerpt' && (
-        <ExcerptSheet passage={passage} grade={grade} onDone={applyExcerpt} onClose={closeSheet} />
+      {isPickerOpen && (
+        <LibraryPickerSheet kind="classic" onSelect={selectItem} onClose={() => setIsPickerOpen(false)} />
       )}
     </>
   );

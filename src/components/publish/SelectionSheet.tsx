@@ -28,6 +28,12 @@ export function SelectionSheet({
   ...sheetProps
 }: SelectionSheetProps) {
   const { t } = useTranslation();
+
+  function confirmSelection() {
+    onDone();
+    sheetProps.onClose();
+  }
+
   const footer = (
     <>
       <View style={layout.row}>
@@ -39,7 +45,7 @@ export function SelectionSheet({
           onPress={isEmpty ? onSelectAll : onSelectNone}
         />
       </View>
-      <Button label={t('common.actions.done')} disabled={isEmpty} onPress={onDone} />
+      <Button label={t('common.actions.done')} disabled={isEmpty} onPress={confirmSelection} />
     </>
   );
   return <BottomSheet {...sheetProps} visible footer={footer} />;
