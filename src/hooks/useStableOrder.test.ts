@@ -37,6 +37,12 @@ describe('useStableOrder', () => {
     expect(renderOrderChange(['c', 'b'], 'changed').current).toMatchObject({ ids: ['c', 'b'], addedIds: [] });
   });
 
+  it('keeps an added id recent after the reset that moves it', () => {
+    const result = renderOrderChange(['c', 'a', 'b']);
+    act(() => result.current.reset());
+    expect(result.current.recentIds).toEqual(['c']);
+  });
+
   it('adopts the sorted order on reset', () => {
     const result = renderOrderChange(['c', 'b']);
     act(() => result.current.reset());

@@ -5,9 +5,19 @@ export interface StableOrder {
   ids: readonly string[];
   /** The ids appended since the last reset. */
   addedIds: readonly string[];
+  /** `addedIds`, and the added ids that the last call of `reset` moved to their sorted index. */
+  recentIds: readonly string[];
   /** True when `reset` would change `ids`. */
   isOutdated: boolean;
   reset: () => void;
+}
+
+interface OrderState {
+  resetKey: string;
+  ids: readonly string[];
+  /** The length of `ids` at the last reset. */
+  initialCount: number;
+  movedIds: readonly string[];
 }
 
 /**
@@ -15,7 +25,7 @@ export interface StableOrder {
  * becomes that of `sortedIds` again when `resetKey` changes or `reset` is called.
  */
 export function useStableOrder(sortedIds: readonly string[], resetKey: string): StableOrder {
-  const sortedState = { resetKey, ids: sortedIds, initialCount: sortedIds.length };
+  const sortedState: OrderState = { resetKey, ids: sortedIds, initialCount: sortedIds.length, movedIds: [] };
   const [storedState, setStoredState] = useState(sortedState);
 
   const baseState = storedState.resetKey === resetKey ? storedState : sortedState;
@@ -24,10 +34,12 @@ export function useStableOrder(sortedIds: readonly string[], resetKey: string): 
   const state = newIds.length > 0 ? { ...baseState, ids: [...baseState.ids, ...newIds] } : baseState;
   if (state !== storedState) setStoredState(state);
 
+  const addedIds = state.ids.slice(state.initialCount);
   return {
     ids: state.ids,
-    addedIds: state.ids.slice(state.initialCount),
+    addedIds,
+    recentIds: [...state.movedIds, ...addedIds],
     isOutdated: state.ids.some((id, index) => id !== sortedIds[index]),
-    reset: () => setStoredState(sortedState),
+    reset: () => setStoredState({ ...sortedState, movedIds: addedIds }),
   };
 }

@@ -21,7 +21,7 @@ export function useStudentStatistics(studentId: string): Live<StudentHistory> {
   const flowers = useLiveQuery(queries.work('flowers', { teacherId }, { studentId }));
 
   return mapLive(combineLive({ student, tasks, reports, flowers }), (data) => ({
-    ...summarizeStudent(data.student, listStartedTasks(data.tasks, now), data.reports, data.flowers),
+    ...summarizeStudent(data.student, listStartedTasks(data.tasks, now), data.reports, data.flowers, now),
     reports: data.reports,
   }));
 }

@@ -5,7 +5,7 @@ import { summarizeTask, type TaskSummary } from '../domain/statistics/taskSummar
 import { queries } from '../firebase/queries';
 import { combineLive, getLiveData, mapLive, type Live } from '../services/live';
 import { useAccount } from './useAccount';
-import { useTeacherStudents } from './useClasses';
+import { useClass, useTeacherStudents } from './useClasses';
 import { useLiveQuery } from './useLive';
 import { useRequiredDocument } from './useRequiredDocument';
 
@@ -20,7 +20,7 @@ export interface TaskOverview {
 export function useTaskSummary(taskId: string): Live<TaskOverview> {
   const teacherId = useAccount().id;
   const task = useRequiredDocument('tasks', taskId);
-  const schoolClass = useRequiredDocument('classes', getLiveData(task)?.classId ?? null);
+  const schoolClass = useClass(getLiveData(task)?.classId ?? null);
   const students = useTeacherStudents();
   const reminders = useLiveQuery(queries.taskReminders(teacherId, taskId));
   const submissions = useLiveQuery(queries.work('submissions', { teacherId }, { taskId }));

@@ -3,35 +3,34 @@ import { StyleSheet, View } from 'react-native';
 
 import { computeAverageResult, listTrends } from '../../domain/statistics/studentStatistics';
 import type { StudentHistory } from '../../hooks/useStudentStatistics';
-import { layout } from '../../theme/layout';
-import { colors, flowerTint, space, taskTypeTints } from '../../theme/tokens';
+import { flowerTint, space, taskTypeTints } from '../../theme/tokens';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { SectionHeader } from '../ui/SectionHeader';
 import { TrendChart } from '../ui/TrendChart';
 import { Figure } from './Figure';
+import { HeadlineFigures } from './HeadlineFigures';
 import { RecurringCharactersCard } from './RecurringCharactersCard';
 import { buildTrendPoints } from './trendPoints';
 
 /** Everything on the student page above the list of tasks. */
 export function StudentOverview({ history }: { history: StudentHistory }) {
   const { t } = useTranslation();
-  const { student, results, scoredResults, completionPercent, averageScore, reports } = history;
+  const { student, results, scoredResults, reports } = history;
   // A single score is no trend, and the list of tasks shows it.
   const trends = listTrends(scoredResults).filter((trend) => trend.results.length > 1);
   return (
     <View style={styles.cards}>
       {student.removed && <Notice tone="warning" message={t('statistics.removed')} />}
-      <Card style={layout.row}>
-        <Figure
-          label={t('live.header.completion')}
-          value={completionPercent}
-          unit="%"
-          color={colors.primary}
-        />
-        <Figure label={t('live.header.average')} value={averageScore} />
-        <Figure label={t('statistics.flowers')} value={student.flowersTotal} color={flowerTint.foreground} />
+      <Card>
+        <HeadlineFigures totals={history}>
+          <Figure
+            label={t('statistics.flowers')}
+            value={student.flowersTotal}
+            color={flowerTint.foreground}
+          />
+        </HeadlineFigures>
       </Card>
       {trends.map((trend) => {
         const title = t(`common.taskTypes.${trend.type}`);

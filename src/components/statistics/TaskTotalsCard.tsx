@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { TaskSummary } from '../../domain/statistics/taskSummary';
-import { layout } from '../../theme/layout';
-import { colors, space } from '../../theme/tokens';
+import { space } from '../../theme/tokens';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { ProgressBar } from '../ui/ProgressBar';
 import { BandChart, type BandChartProps } from './BandChart';
 import { Figure } from './Figure';
+import { HeadlineFigures } from './HeadlineFigures';
 import { TopScorers } from './TopScorers';
 
 interface TaskTotalsCardProps extends Omit<BandChartProps, 'counts'> {
@@ -19,20 +19,13 @@ export function TaskTotalsCard({ summary, ...chartProps }: TaskTotalsCardProps) 
   const { t } = useTranslation();
   return (
     <Card style={styles.card}>
-      <View style={layout.row}>
-        <Figure
-          label={t('live.header.completion')}
-          value={summary.completionPercent}
-          unit="%"
-          color={colors.primary}
-        />
+      <HeadlineFigures totals={summary}>
         <Figure
           label={t('live.states.scored')}
           value={summary.scored.length}
           unit={`/${summary.roster.length}`}
         />
-        <Figure label={t('live.header.average')} value={summary.averageScore} />
-      </View>
+      </HeadlineFigures>
       <ProgressBar label={t('live.header.completion')} progress={(summary.completionPercent ?? 0) / 100} />
       <BandChart counts={summary.bandCounts} {...chartProps} />
       <Divider />

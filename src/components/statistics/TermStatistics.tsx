@@ -15,7 +15,7 @@ import type { EpochMs } from '../../domain/time';
 import { useSnackbarAction } from '../../hooks/useSnackbarAction';
 import { formatDate } from '../../i18n/format';
 import { layout } from '../../theme/layout';
-import { colors, space } from '../../theme/tokens';
+import { space } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
@@ -24,6 +24,7 @@ import { SectionHeader } from '../ui/SectionHeader';
 import { TaskTypeIcon } from '../ui/TaskTypeIcon';
 import { ClassTrendCard } from './ClassTrendCard';
 import { Figure, formatFigure } from './Figure';
+import { HeadlineFigures } from './HeadlineFigures';
 import { MostImprovedCard } from './MostImprovedCard';
 import { WithoutFlowerCard } from './WithoutFlowerCard';
 
@@ -38,7 +39,8 @@ interface TermStatisticsProps {
 export function TermStatistics({ tasks, records, exportTitle, now }: TermStatisticsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const statistics = summarizeClass(tasks, records);
+  const statistics = summarizeClass(tasks, records, now);
+  const endedTotals = statistics.taskTotals.filter((totals) => totals.isEnded);
   const exporting = useSnackbarAction(() => exportCsvFile(exportTitle, buildTermCsvRows(statistics, t)));
 
   return (
@@ -46,12 +48,12 @@ export function TermStatistics({ tasks, records, exportTitle, now }: TermStatist
       data={[...statistics.taskTotals].reverse()}
       keyExtractor={({ task }) => task.id}
       contentContainerStyle={layout.listContent}
-      renderItem={({ item: { task, completionPercent, averageScore } }) => (
+      renderItem={({ item: { task, isEnded, completionPercent, averageScore } }) => (
         <ListRow
           testID="task-totals-row"
           title={task.title}
           subtitle={t('statistics.taskTotals', {
-            date: formatDate(task.startsAt, now),
+            date: isEnded ? formatDate(task.startsAt, now) : t('common.taskStatuses.active'),
             completion: formatFigure(completionPercent, '%'),
           })}
           leading={<TaskTypeIcon type={task.type} />}
@@ -62,17 +64,12 @@ export function TermStatistics({ tasks, records, exportTitle, now }: TermStatist
       )}
       ListHeaderComponent={
         <View style={styles.cards}>
-          <Card style={layout.row}>
-            <Figure
-              label={t('live.header.completion')}
-              value={statistics.completionPercent}
-              unit="%"
-              color={colors.primary}
-            />
-            <Figure label={t('live.header.average')} value={statistics.averageScore} />
-            <Figure label={t('statistics.taskCount')} value={tasks.length} />
+          <Card>
+            <HeadlineFigures totals={statistics}>
+              <Figure label={t('statistics.taskCount')} value={tasks.length} />
+            </HeadlineFigures>
           </Card>
-          <ClassTrendCard taskTotals={statistics.taskTotals} />
+          {endedTotals.length > 1 && <ClassTrendCard taskTotals={endedTotals} />}
           <Button
             variant="secondary"
             icon="download"

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Student } from '../../domain/entities';
 import { RECENT_FLOWER_DAY_COUNT } from '../../domain/statistics/classStatistics';
 import { layout } from '../../theme/layout';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
+import { ExpandableList } from '../ui/ExpandableList';
 import { Flower } from '../ui/Flower';
 import { Text } from '../ui/Text';
 
@@ -17,8 +16,6 @@ const COLLAPSED_STUDENT_COUNT = 8;
 export function WithoutFlowerCard({ students }: { students: readonly Student[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const shownStudents = isExpanded ? students : students.slice(0, COLLAPSED_STUDENT_COUNT);
   const title = t('statistics.withoutFlower');
 
   return (
@@ -30,22 +27,16 @@ export function WithoutFlowerCard({ students }: { students: readonly Student[] }
       </Text>
       {students.length > 0 && (
         <View style={layout.wrap}>
-          {shownStudents.map(({ id, name }) => (
-            <Chip
-              key={id}
-              label={name}
-              onPress={() => navigation.navigate('StudentDetail', { studentId: id })}
-            />
-          ))}
+          <ExpandableList collapsedCount={COLLAPSED_STUDENT_COUNT}>
+            {students.map(({ id, name }) => (
+              <Chip
+                key={id}
+                label={name}
+                onPress={() => navigation.navigate('StudentDetail', { studentId: id })}
+              />
+            ))}
+          </ExpandableList>
         </View>
-      )}
-      {shownStudents.length < students.length && (
-        <Button
-          variant="text"
-          size="small"
-          label={t('common.actions.viewAll')}
-          onPress={() => setIsExpanded(true)}
-        />
       )}
     </Card>
   );

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { Student } from '../../domain/entities';
 import { formatError } from '../../i18n/format';
 import { setFlowers } from '../../services/flowerService';
-import { colors, MIN_TARGET_SIZE, radii } from '../../theme/tokens';
+import { MIN_TARGET_SIZE, radii } from '../../theme/tokens';
 import { Flower } from '../ui/Flower';
 import { useSnackbar } from '../ui/SnackbarProvider';
 import { Touchable } from '../ui/Touchable';
@@ -53,9 +53,9 @@ export function FlowerToggle({ taskId, student, hasFlower }: FlowerToggleProps) 
       aria-busy={pendingCount > 0}
       aria-label={t('live.flowers.toggle', { name: student.name })}
       onPress={toggleFlower}
-      style={[styles.toggle, isOn && styles.on]}
+      style={styles.toggle}
     >
-      <Flower size={26} outlined={!isOn} />
+      <Flower size={28} outlined={!isOn} />
     </Touchable>
   );
 }
@@ -68,5 +68,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  on: { backgroundColor: colors.flowerTint },
 });

@@ -56,7 +56,7 @@ export function InsightLinks({ task, summary, now }: InsightLinksProps) {
           label={t('live.entries.reteach')}
           onPress={() => navigation.navigate('TaskInsights', { taskId, view: 'characters' })}
         >
-          <Text variant="title" kai numberOfLines={1}>
+          <Text variant="title" kai numberOfLines={1} style={styles.characters}>
             {listCharactersToReteach(task, summary.scored, PREVIEW_CHARACTER_COUNT).join('') || '–'}
           </Text>
         </InsightTile>
@@ -106,6 +106,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radii.row,
   },
+  characters: { letterSpacing: 3 },
   value: { minHeight: 32 },
   label: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
 });

@@ -9,7 +9,7 @@ import { summarizeLog } from '../../domain/scoring/formulas';
 import { fromShanghaiClock, type EpochMs } from '../../domain/time';
 import { formatWeekday } from '../../i18n/format';
 import { layout } from '../../theme/layout';
-import { colors, heatTints, radii, solidTint, space, tones, type Tint } from '../../theme/tokens';
+import { classTints, colors, heatTints, radii, space, tones, type Tint } from '../../theme/tokens';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -17,7 +17,7 @@ import { Touchable } from '../ui/Touchable';
 export const GRID_MAX_FONT_SCALE = 1.2;
 
 const DAY_TINTS: Record<CalendarDayState, Tint> = {
-  met: solidTint,
+  met: { foreground: colors.text, background: classTints.mint.surface },
   short: heatTints[0],
   missed: tones.danger,
   open: tones.neutral,

@@ -23,7 +23,9 @@ export function TaskList({ tasks, classes, students, emptyState, footer }: TaskL
   const { t } = useTranslation();
   const now = useNow();
   const studentsByClassId = groupBy(students, (student) => student.classId);
-  const items = groupTasksByStatus(tasks, now).flatMap((group) => [group.status, ...group.tasks]);
+  // Grouping sorts stably, so the tasks of one publication stay in the order of `classes`.
+  const tasksInClassOrder = classes.flatMap(({ id }) => tasks.filter((task) => task.classId === id));
+  const items = groupTasksByStatus(tasksInClassOrder, now).flatMap((group) => [group.status, ...group.tasks]);
 
   function renderTask(task: Task) {
     const schoolClass = classes.find(({ id }) => id === task.classId);

@@ -52,7 +52,7 @@ export function TaskResults({ overview, list, now, selectedIds, onSelect }: Task
 
   function renderRow(work: StudentWork) {
     if (filter.tab === 'submitted' && isSubmittedWork(work)) {
-      return <SubmittedRow work={work} isNew={order.addedIds.includes(work.student.id)} />;
+      return <SubmittedRow work={work} isNew={order.recentIds.includes(work.student.id)} />;
     }
     return (
       <NotSubmittedRow

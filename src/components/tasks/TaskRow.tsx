@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { SchoolClass, Student, Task } from '../../domain/entities';
 import { countSubmitted } from '../../domain/statistics/taskSummary';
@@ -39,7 +39,6 @@ export function TaskRow({ task, schoolClass, students, now }: TaskRowProps) {
       testID="task-row"
       aria-label={labelParts.join(', ')}
       title={task.title}
-      subtitle={schedule}
       leading={<TaskTypeIcon type={task.type} />}
       hideChevron
       onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
@@ -54,7 +53,16 @@ export function TaskRow({ task, schoolClass, students, now }: TaskRowProps) {
         </View>
       }
     >
-      <Badge label={schoolClass.name} tint={classTints[schoolClass.color]} />
+      <View style={[layout.wrap, styles.details]}>
+        <Badge label={schoolClass.name} tint={classTints[schoolClass.color]} />
+        <Text variant="caption" secondary>
+          {schedule}
+        </Text>
+      </View>
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { rowGap: 2, columnGap: 6, marginTop: 2 },
+});

@@ -47,11 +47,16 @@ export function TimelineEventDetail({ event }: { event: TimelineEvent }) {
 function ChangeLines({ changes, type }: { changes: AttemptChanges; type: TaskType }) {
   const { t } = useTranslation();
   const { fixed, stillMissed, newlyMissed } = changes;
+  const hadEarlierMisses = fixed.length + stillMissed.length > 0;
   return (
     <>
       <CharacterLine label={t('live.timeline.fixed')} characters={fixed} color={colors.primary} />
       <CharacterLine label={t('live.timeline.stillMissed')} characters={stillMissed} color={colors.danger} />
-      <CharacterLine label={t('live.timeline.missed')} characters={newlyMissed} color={colors.warning} />
+      <CharacterLine
+        label={t(hadEarlierMisses ? 'live.timeline.newlyMissed' : 'live.timeline.missed')}
+        characters={newlyMissed}
+        color={colors.warning}
+      />
       {stillMissed.length + newlyMissed.length === 0 && (
         <Text variant="small" color={colors.primary}>
           {t(type === 'handwriting' ? 'live.timeline.allLegible' : 'live.timeline.noMisses')}

@@ -10,17 +10,21 @@ import { DAY_MS } from '../durations';
 import type { Task } from '../entities';
 import { listMostImproved, listWithoutRecentFlower, summarizeClass } from './classStatistics';
 
-const poems = ['first', 'second'].map((id) => buildReadAloudTask({ id }));
+const poems = ['first', 'second'].map((id) => buildReadAloudTask({ id, endedAt: NOW }));
 
 /** `scores` holds each student's scores in the order of `tasks`. */
 function summarizeScores(tasks: Task[], scores: Record<string, number[]>) {
-  return summarizeClass(tasks, {
-    students: Object.keys(scores).map((id) => buildStudent(id)),
-    reports: Object.entries(scores).flatMap(([id, values]) =>
-      values.map((aiScore, index) => buildReport(id, { taskId: tasks[index]?.id, aiScore })),
-    ),
-    flowers: [],
-  });
+  return summarizeClass(
+    tasks,
+    {
+      students: Object.keys(scores).map((id) => buildStudent(id)),
+      reports: Object.entries(scores).flatMap(([id, values]) =>
+        values.map((aiScore, index) => buildReport(id, { taskId: tasks[index]?.id, aiScore })),
+      ),
+      flowers: [],
+    },
+    NOW,
+  );
 }
 
 test('summarizeClass gives completion and average per task and overall', () => {
@@ -32,6 +36,10 @@ test('summarizeClass gives completion and average per task and overall', () => {
     completionPercent: 75,
     averageScore: 80,
   });
+});
+
+test('summarizeClass leaves an active task out of the overall completion', () => {
+  expect(summarizeScores([...poems, buildReadAloudTask()], { a: [80, 100] }).completionPercent).toBe(100);
 });
 
 describe('listMostImproved', () => {

@@ -24,28 +24,33 @@ export interface ClassRecords {
 
 export interface ClassStatistics {
   /** In the order of `tasks`. */
-  taskTotals: (ScoreTotals & { task: Task })[];
+  taskTotals: (ScoreTotals & { task: Task; isEnded: boolean })[];
   /** One entry per non-removed student, in name order. */
   roster: StudentStatistics[];
+  /** Of the ended tasks only: an active task would count work that is not due yet as missing. */
   completionPercent: number | null;
   averageScore: number | null;
 }
 
-export function summarizeClass(tasks: readonly Task[], records: ClassRecords): ClassStatistics {
+export function summarizeClass(tasks: readonly Task[], records: ClassRecords, now: EpochMs): ClassStatistics {
   const reports = groupBy(records.reports, (report) => report.studentId);
   const flowers = groupBy(records.flowers, (flower) => flower.studentId);
   const roster = listActiveStudents(records.students).map((student) =>
-    summarizeStudent(student, tasks, reports.get(student.id) ?? [], flowers.get(student.id) ?? []),
+    summarizeStudent(student, tasks, reports.get(student.id) ?? [], flowers.get(student.id) ?? [], now),
   );
   const scoredResults = roster.flatMap((statistics) => statistics.scoredResults);
   const resultsByTaskId = groupBy(scoredResults, (result) => result.task.id);
+  const hasEnded = (task: Task) => getTaskStatus(task, now) === 'ended';
   return {
     taskTotals: tasks.map((task) => {
       const scores = (resultsByTaskId.get(task.id) ?? []).map((result) => result.score);
-      return { task, ...computeScoreTotals(scores, roster.length) };
+      return { task, isEnded: hasEnded(task), ...computeScoreTotals(scores, roster.length) };
     }),
     roster,
-    completionPercent: computePercent(scoredResults.length, tasks.length * roster.length),
+    completionPercent: computePercent(
+      scoredResults.filter(({ task }) => hasEnded(task)).length,
+      tasks.filter(hasEnded).length * roster.length,
+    ),
     averageScore: computeAverageResult(scoredResults),
   };
 }

@@ -64,11 +64,15 @@ describe('buildTaskCsvRows', () => {
 });
 
 test('buildTermCsvRows exports a student-by-task table with totals', () => {
-  const statistics = summarizeClass([buildReadAloudTask(), buildBookTask({ id: 'book' })], {
-    students: [buildStudent('a'), buildStudent('b')],
-    reports: [buildReport('a', { aiScore: 90 }), buildReport('a', { taskId: 'book', aiScore: 81 })],
-    flowers: [buildFlower('a')],
-  });
+  const statistics = summarizeClass(
+    [buildReadAloudTask({ endedAt: NOW }), buildBookTask({ id: 'book' })],
+    {
+      students: [buildStudent('a'), buildStudent('b')],
+      reports: [buildReport('a', { aiScore: 90 }), buildReport('a', { taskId: 'book', aiScore: 81 })],
+      flowers: [buildFlower('a')],
+    },
+    NOW,
+  );
   expect(buildTermCsvRows(statistics, getLastKeySegment)).toEqual([
     [
       'name',

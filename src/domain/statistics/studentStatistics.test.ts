@@ -22,21 +22,26 @@ const reports = [
 describe('summarizeStudent', () => {
   it('computes completion, average and flowers across tasks', () => {
     const flowers = [buildFlower('a', { taskId: 'poem' })];
-    expect(summarizeStudent(buildStudent('a'), tasks, reports, flowers)).toMatchObject({
+    expect(summarizeStudent(buildStudent('a'), tasks, reports, flowers, NOW)).toMatchObject({
       completionPercent: 67,
       averageScore: 82.5,
       flowerCount: 1,
     });
   });
 
+  it('does not count an active task that has no score yet', () => {
+    const withActiveTask = [...tasks, buildReadAloudTask({ id: 'active' })];
+    expect(summarizeStudent(buildStudent('a'), withActiveTask, reports, [], NOW).completionPercent).toBe(67);
+  });
+
   it('does not count a task that ended before the student joined', () => {
     const student = buildStudent('a', { joinedAt: NOW });
-    expect(summarizeStudent(student, tasks, reports, []).completionPercent).toBe(100);
+    expect(summarizeStudent(student, tasks, reports, [], NOW).completionPercent).toBe(100);
   });
 });
 
 test('listTrends has one series per task type with a score', () => {
-  const { scoredResults } = summarizeStudent(buildStudent('a'), tasks, reports, []);
+  const { scoredResults } = summarizeStudent(buildStudent('a'), tasks, reports, [], NOW);
   expect(listTrends(scoredResults)).toMatchObject([
     { type: 'read_aloud', results: [{ score: 90 }] },
     { type: 'book_reading', results: [{ score: 75 }] },

@@ -1,6 +1,7 @@
 import { TASK_TYPES, type Flower, type Report, type Student, type Task, type TaskType } from '../entities';
 import { findCountedReport } from '../reports';
-import { getTaskEndTime } from '../taskSchedule';
+import { getTaskEndTime, getTaskStatus } from '../taskSchedule';
+import type { EpochMs } from '../time';
 import { computeAverage, computePercent, groupBy } from './aggregates';
 import { hasCharacterVerdicts, listMissedCharacters } from './missedCharacters';
 
@@ -20,6 +21,7 @@ export interface StudentStatistics {
   /** In the order of `tasks`, without those that ended before the student joined. */
   results: TaskResult[];
   scoredResults: ScoredResult[];
+  /** An active task without a score is not counted, since the student can still do it. */
   completionPercent: number | null;
   averageScore: number | null;
   flowerCount: number;
@@ -31,6 +33,7 @@ export function summarizeStudent(
   tasks: readonly Task[],
   reports: readonly Report[],
   flowers: readonly Flower[],
+  now: EpochMs,
 ): StudentStatistics {
   const reportsByTaskId = groupBy(reports, (report) => report.taskId);
   const flowerTaskIds = new Set(flowers.map((flower) => flower.taskId));
@@ -42,11 +45,14 @@ export function summarizeStudent(
       hasFlower: flowerTaskIds.has(task.id),
     }));
   const scoredResults = results.filter((result): result is ScoredResult => result.score !== null);
+  const dueResults = results.filter(
+    ({ task, score }) => score !== null || getTaskStatus(task, now) === 'ended',
+  );
   return {
     student,
     results,
     scoredResults,
-    completionPercent: computePercent(scoredResults.length, results.length),
+    completionPercent: computePercent(scoredResults.length, dueResults.length),
     averageScore: computeAverageResult(scoredResults),
     flowerCount: results.filter((result) => result.hasFlower).length,
   };

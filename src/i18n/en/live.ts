@@ -166,6 +166,7 @@ export const live: Translation<typeof source> = {
     fixed: 'Fixed',
     stillMissed: 'Still missed',
     missed: 'Missed',
+    newlyMissed: 'Newly missed',
     noMisses: 'Every character correct',
     allLegible: 'Every character legible',
     moreCharacters: '… {{count}} in all',

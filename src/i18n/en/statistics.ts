@@ -11,7 +11,7 @@ export const statistics: Translation<typeof source> = {
   },
   taskCount: 'Tasks',
   flowers: 'Flowers',
-  trend: 'Task by task',
+  trend: 'Ended tasks over time',
   exportTerm: 'Export this term (CSV)',
   mostImproved: 'Most improved',
   mostImprovedHint: 'Compares the earlier and later half of each type of task.',

@@ -96,7 +96,7 @@ export const live = {
     reasons: {
       unscored: 'AI 没能评分，请您来评',
       resubmitted: '您批改后又重交了',
-      stoppedHalfway: '没有读完：{{characterCount}} 个字读到第 {{readCount}} 个',
+      stoppedHalfway: '没有读完：{{readCount}}/{{characterCount}} 字',
       lowAccuracy: '准确度偏低：{{accuracy}}',
       looksPrinted: '像是印刷体，不像手写',
       illegible: '{{characterCount}} 个字里有 {{illegibleCount}} 个认不出',
@@ -154,6 +154,7 @@ export const live = {
     fixed: '改正了',
     stillMissed: '仍有误',
     missed: '有误',
+    newlyMissed: '新出错',
     noMisses: '每个字都对',
     allLegible: '每个字都认得出',
     moreCharacters: '等 {{count}} 个字',

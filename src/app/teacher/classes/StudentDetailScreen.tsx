@@ -10,7 +10,9 @@ import { ScoreBadge } from '../../../components/ui/ScoreBadge';
 import { Screen } from '../../../components/ui/Screen';
 import { TaskTypeIcon } from '../../../components/ui/TaskTypeIcon';
 import type { TaskResult } from '../../../domain/statistics/studentStatistics';
+import { getTaskStatus } from '../../../domain/taskSchedule';
 import { useTeacherStudents } from '../../../hooks/useClasses';
+import { useNow } from '../../../hooks/useNow';
 import { useStudentStatistics } from '../../../hooks/useStudentStatistics';
 import { formatDate } from '../../../i18n/format';
 import { getLiveData } from '../../../services/live';
@@ -20,12 +22,14 @@ import type { ScreenProps } from '../../navigation/routes';
 export function StudentDetailScreen({ route, navigation }: ScreenProps<'StudentDetail'>) {
   const { t } = useTranslation();
   const { studentId } = route.params;
+  const now = useNow();
   const live = useStudentStatistics(studentId);
   // The roster is already loaded, so the header does not wait for the statistics.
   const student = getLiveData(useTeacherStudents())?.find(({ id }) => id === studentId);
 
   function renderResult({ task, score, hasFlower }: TaskResult) {
-    const date = formatDate(task.startsAt);
+    const isActive = getTaskStatus(task, now) === 'active';
+    const date = isActive ? t('common.taskStatuses.active') : formatDate(task.startsAt, now);
     return (
       <ListRow
         testID="student-result-row"
