@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { convert } from 'pinyin-pro';
 
+import { PCM_OPTIONS } from '../../../functions/src/scoring/audio/ffmpeg';
 import { SAMPLE_RATE, SAMPLES_PER_MS } from '../../../functions/src/scoring/audio/samples';
 import { toZhuyin } from './zhuyin';
 
@@ -11,7 +12,6 @@ import { toZhuyin } from './zhuyin';
 const VOICE_DIRECTORY = '/usr/share/gcin-voice/ogg';
 /** Directory name suffixes of the neutral tone and of tones 1 to 4. */
 const TONE_SUFFIXES = ['1', '', '2', '3', '4'];
-const PCM_OPTIONS = ['-f', 's16le', '-ac', '1', '-ar', String(SAMPLE_RATE)];
 /** Plays a syllable 10% faster and higher, which is closer to a child's voice. */
 const SPEED_FILTER = `aresample=${SAMPLE_RATE},asetrate=${1.1 * SAMPLE_RATE}`;
 /** The recordings start at the release of a stop or affricate, without the silent closure before it. */
