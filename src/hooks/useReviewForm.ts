@@ -1,11 +1,16 @@
 import { useMemo } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 
-import { reviewFormSchema, toReviewFormValues, type Review } from '../domain/review';
+import { reviewFormSchema, toReviewFormValues, type Review, type ReviewFormValues } from '../domain/review';
 import type { Attempt } from '../domain/statistics/studentWork';
 import { saveReview } from '../services/reviewService';
 import { createFormResolver } from './formResolver';
 import { useAction } from './useAction';
+
+export type ReviewForm = UseFormReturn<ReviewFormValues, unknown, Review>;
+
+/** Makes `setValue` count as an edit by the teacher. */
+export const EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 const resolver = createFormResolver(reviewFormSchema);
 

@@ -29,6 +29,7 @@ export const colors = {
   paper: '#FFFCF5',
   gridLine: '#EBB4AC',
   headerPill: 'rgba(0, 0, 0, 0.15)',
+  classHeaderPill: 'rgba(255, 255, 255, 0.55)',
   backdropCircle: 'rgba(255, 255, 255, 0.08)',
   halo: 'rgba(255, 255, 255, 0.16)',
   pressed: 'rgba(15, 23, 42, 0.12)',

@@ -50,6 +50,19 @@ test.describe('Results', { tag: '@live' }, () => {
     await expect(page.getByText('No results yet')).toBeVisible();
   });
 
+  test('opens a listed report while offline', async ({ openApp }) => {
+    const { parent, student, task } = await createAssignment();
+    await seedAttempt(task, student, { aiScore: 72 });
+    const page = await openApp({ account: parent, path: '/results' });
+    const row = page.getByRole('button', { name: task.title });
+    await expect(row).toBeVisible();
+
+    await page.context().setOffline(true);
+    await row.click();
+
+    await expect(page.getByTestId('ai-score')).toContainText('72');
+  });
+
   test('celebrates a flower as it arrives, and drops it when it is taken back', async ({ openApp }) => {
     const { teacher, parent, student, task } = await createAssignment();
     await seedAttempt(task, student);

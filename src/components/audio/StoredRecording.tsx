@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { usePlayer, type Player } from '../../device/player';
 import { useMediaUrl } from '../../hooks/useMediaUrl';
 import { getLiveData } from '../../services/live';
 import { ErrorNotice } from '../ui/ErrorNotice';
+import { Notice } from '../ui/Notice';
 import { PlayerControls } from './PlayerControls';
 
 interface StoredRecordingProps {
@@ -26,13 +28,15 @@ function RecordingSession({
   children,
   onReload,
 }: StoredRecordingProps & { onReload: () => void }) {
+  const { t } = useTranslation();
   const url = useMediaUrl(mediaKey);
   const player = usePlayer(getLiveData(url) ?? null, { durationMs });
-  const controls =
-    url.status === 'failed' ? (
-      <ErrorNotice error={url.error} onRetry={url.retry} />
-    ) : (
-      <PlayerControls player={player} showRate onRetry={onReload} />
-    );
-  return children ? children(player, controls) : controls;
+
+  function renderControls() {
+    if (url.status !== 'failed') return <PlayerControls player={player} showRate onRetry={onReload} />;
+    if (url.error.code !== 'offline') return <ErrorNotice error={url.error} onRetry={url.retry} />;
+    return <Notice tone="neutral" icon="wifi-off" message={t('common.player.offline')} />;
+  }
+
+  return children ? children(player, renderControls()) : renderControls();
 }

@@ -30,8 +30,14 @@ const SUB_SCORE_NAMES: readonly (keyof AllSubScores)[] = [
   'relevance',
 ];
 
-/** The model's score, sub-scores and comment. It is drawn smaller once the teacher's score replaces it. */
-export function AiScoreCard({ report }: { report: Report }) {
+interface AiScoreCardProps {
+  report: Report;
+  /** Draws the score smaller. By default it is set once the teacher's score replaces this one. */
+  compact?: boolean;
+}
+
+/** The model's score, sub-scores and comment. */
+export function AiScoreCard({ report, compact = report.teacherScore !== null }: AiScoreCardProps) {
   const { t } = useTranslation();
   const now = useNow();
   const { aiScore, subScores, logSummary } = report;
@@ -55,10 +61,10 @@ export function AiScoreCard({ report }: { report: Report }) {
         <ProgressRing
           progress={aiScore / 100}
           label={t('reports.aiScoreLabel', { score: aiScore })}
-          size={isOverridden ? 96 : 132}
+          size={compact ? 96 : 140}
           color={color}
         >
-          <Text variant={isOverridden ? 'display' : 'score'} color={color} allowFontScaling={false}>
+          <Text variant={compact ? 'display' : 'score'} color={color} allowFontScaling={false}>
             {aiScore}
           </Text>
         </ProgressRing>

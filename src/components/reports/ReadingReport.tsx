@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Player } from '../../device/player';
@@ -17,25 +17,24 @@ export interface ReadingReportProps {
   /** Supplies the text while the attempt has no report. */
   task: ReadAloudTask | null;
   showsPinyinInitially?: boolean;
-  /** The teacher's controls for the tapped character. Without it, the family's practice lines are shown. */
-  renderCharacterEditor?: (selectedIndex: number | null) => ReactNode;
+  /** The character whose verdict the teacher is editing. Without it, the family's practice lines are shown. */
+  selection?: { index: number | null; onSelect: (index: number) => void };
 }
 
 export function ReadingReport({
   attempt: { submission, report },
   task,
   showsPinyinInitially = false,
-  renderCharacterEditor,
+  selection,
 }: ReadingReportProps) {
   const { t } = useTranslation();
   const [pinyinChoice, setPinyinChoice] = useState<boolean | null>(null);
-  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const showsPinyin = pinyinChoice ?? showsPinyinInitially;
   const passage = report ?? task;
   const evidence = report?.evidence?.type === 'read_aloud' ? report.evidence : null;
 
   function playCharacter(player: Player, index: number) {
-    if (renderCharacterEditor) setSelectedIndex(index);
+    selection?.onSelect(index);
     if (evidence && player.isLoaded) void player.playSpan(getCharacterSpan(evidence, index));
   }
 
@@ -46,11 +45,6 @@ export function ReadingReport({
       selected={showsPinyin}
       onPress={() => setPinyinChoice(!showsPinyin)}
     />
-  );
-  const textFooter = renderCharacterEditor?.(selectedIndex) ?? (
-    <Text variant="caption" secondary centered>
-      {t('reports.reading.hintForFamily')}
-    </Text>
   );
 
   return (
@@ -65,15 +59,21 @@ export function ReadingReport({
                 pinyin={showsPinyin ? passage.pinyin : null}
                 report={report}
                 activeIndex={
-                  evidence && player.isPlaying ? findSpokenIndex(evidence, player.positionMs) : selectedIndex
+                  evidence && player.isPlaying
+                    ? findSpokenIndex(evidence, player.positionMs)
+                    : (selection?.index ?? null)
                 }
                 followsActiveIndex={player.isPlaying && !player.isPlayingSpan}
                 onPressCharacter={evidence ? (index) => playCharacter(player, index) : undefined}
               />
             )}
-            {evidence && textFooter}
+            {evidence && (
+              <Text variant="caption" secondary centered>
+                {t(selection ? 'reports.reading.hintForTeacher' : 'reports.reading.hintForFamily')}
+              </Text>
+            )}
           </Card>
-          {report && evidence && !renderCharacterEditor && (
+          {report && evidence && !selection && (
             <PracticeLinesCard
               report={report}
               evidence={evidence}

@@ -76,6 +76,7 @@ function ResultRow({ result, now }: { result: FamilyResult; now: EpochMs }) {
       subtitle={details.join(' · ')}
       leading={<TaskTypeIcon type={type} />}
       trailing={countedReport && <WorkScore score={countedReport.finalScore} hasFlower={hasFlower} />}
+      hideChevron={countedReport !== null}
       onPress={() => navigation.navigate('Report', { taskId, studentId })}
     >
       {scores.length > 1 && (

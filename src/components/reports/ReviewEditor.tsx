@@ -18,6 +18,7 @@ import { useSnackbar } from '../ui/SnackbarProvider';
 import { AiScoreCard } from './AiScoreCard';
 import { AttemptProgressCard } from './AttemptProgressCard';
 import { AttemptTabs } from './AttemptTabs';
+import { RecomputedScore } from './RecomputedScore';
 import { ReportFootnotes } from './ReportFootnotes';
 import { ReviewFormCard } from './ReviewFormCard';
 import { ReviewNotices } from './ReviewNotices';
@@ -48,6 +49,8 @@ export function ReviewEditor({
   const showSnackbar = useSnackbar();
   const { form, draftReport, saveAction } = useReviewForm(attempt);
   const [isFinished, setIsFinished] = useState(false);
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const clearSelection = () => setSelectedIndex(null);
   const { student } = work;
   const { isDirty } = form.formState;
 
@@ -78,6 +81,9 @@ export function ReviewEditor({
 
   const footer = (
     <>
+      {draftReport && selectedIndex !== null && (
+        <VerdictEditor report={draftReport} index={selectedIndex} form={form} onClose={clearSelection} />
+      )}
       <ErrorNotice error={saveAction.error} />
       <View style={layout.row}>
         <FlowerToggle taskId={task.id} student={student} hasFlower={work.flower !== null} />
@@ -117,18 +123,21 @@ export function ReviewEditor({
       />
       <ReviewNotices work={work} attempt={attempt} onOpenAttempt={openAttempt} />
       <TeacherFeedbackCard score={attempt.report?.teacherScore} />
-      {attempt.report && <AiScoreCard report={attempt.report} />}
+      {attempt.report && <AiScoreCard compact report={attempt.report} />}
       <SubmittedWorkView
         attempt={{ ...attempt, report: draftReport }}
         task={task}
-        renderCharacterEditor={(selectedIndex) =>
-          draftReport && (
-            <VerdictEditor report={draftReport} selectedIndex={selectedIndex} control={form.control} />
-          )
-        }
+        selection={{ index: selectedIndex, onSelect: setSelectedIndex }}
       />
       <AttemptProgressCard attempts={work.attempts} report={attempt.report} />
-      <ReviewFormCard form={form} taskType={task.type} aiScore={attempt.report?.aiScore ?? null} />
+      <ReviewFormCard
+        form={form}
+        taskType={task.type}
+        aiScore={attempt.report?.aiScore ?? null}
+        onFieldFocus={clearSelection}
+      >
+        {draftReport && selectedIndex === null && <RecomputedScore report={draftReport} form={form} />}
+      </ReviewFormCard>
       <ReportFootnotes attempt={attempt} />
     </Screen>
   );

@@ -1,28 +1,33 @@
-import { useWatch, type UseFormReturn } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { TaskType } from '../../domain/entities';
 import { LIMITS } from '../../domain/limits';
-import { QUICK_PHRASES, type Review, type ReviewFormValues } from '../../domain/review';
+import { QUICK_PHRASES } from '../../domain/review';
+import { EDIT_OPTIONS, type ReviewForm } from '../../hooks/useReviewForm';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { FormTextField } from '../ui/FormTextField';
 
-const EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
-
 interface ReviewFormCardProps {
-  form: UseFormReturn<ReviewFormValues, unknown, Review>;
+  form: ReviewForm;
   taskType: TaskType;
   aiScore: number | null;
+  onFieldFocus: () => void;
+  /** Drawn above the score field. */
+  children?: ReactNode;
 }
 
 export function ReviewFormCard({
   form: { control, getValues, setValue },
   taskType,
   aiScore,
+  onFieldFocus,
+  children,
 }: ReviewFormCardProps) {
   const { t } = useTranslation();
   const hasScore = useWatch({ control, name: 'teacherScore' }) !== '';
@@ -33,8 +38,10 @@ export function ReviewFormCard({
 
   return (
     <Card title={t('reports.review.formTitle')} style={styles.card}>
+      {children}
       <FormTextField
         control={control}
+        onFocus={onFieldFocus}
         name="teacherScore"
         label={t('reports.review.score')}
         hint={
@@ -56,6 +63,7 @@ export function ReviewFormCard({
       />
       <FormTextField
         control={control}
+        onFocus={onFieldFocus}
         name="teacherComment"
         label={t('reports.review.comment')}
         placeholder={t('reports.review.commentPlaceholder')}

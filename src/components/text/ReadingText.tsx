@@ -9,6 +9,7 @@ import { TextRow } from './TextRow';
 const CELL_WIDTHS = { regular: 39, large: 46 };
 /** A seven-character clause with its punctuation. Cells shrink to keep it on one row. */
 const CLASSICAL_LINE_COLUMNS = 8;
+const MIN_COLUMN_COUNT = 7;
 const MAX_FONT_SCALE = 1.5;
 /** About two screens. The remaining rows are rendered in a background update. */
 const INITIAL_ROW_COUNT = 24;
@@ -37,7 +38,7 @@ function fitText(
   preferredCellWidth: number,
   fontScale: number,
 ) {
-  const naturalColumnCount = Math.max(1, Math.round(width / (preferredCellWidth * fontScale)));
+  const naturalColumnCount = Math.round(Math.max(MIN_COLUMN_COUNT, width / preferredCellWidth) / fontScale);
   const compactColumnCount = Math.max(naturalColumnCount, Math.ceil(CLASSICAL_LINE_COLUMNS / fontScale));
   const naturalRows = layOutText(text, layout, naturalColumnCount);
   const compactRows = layout === 'poem' ? layOutText(text, layout, compactColumnCount) : naturalRows;

@@ -22,9 +22,10 @@ export interface ChipProps {
 
 function getChipColors(selected: boolean, tint: Tint, headerColor: string | null) {
   if (headerColor !== null) {
+    const pillColor = headerColor === colors.onPrimary ? colors.headerPill : colors.classHeaderPill;
     return selected
       ? { color: tint.foreground, backgroundColor: colors.card, borderColor: colors.card }
-      : { color: headerColor, backgroundColor: colors.headerPill, borderColor: 'transparent' };
+      : { color: headerColor, backgroundColor: pillColor, borderColor: 'transparent' };
   }
   return selected
     ? { color: tint.foreground, backgroundColor: tint.background, borderColor: tint.foreground }

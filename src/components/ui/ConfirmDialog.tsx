@@ -9,6 +9,11 @@ import { Button } from './Button';
 import { ConfirmRequestContext } from './ConfirmProvider';
 import { Text } from './Text';
 
+/** Moves keyboard focus off the control that opened the dialog. */
+function focusView(view: View | null): void {
+  view?.focus();
+}
+
 /** Paper's modal is a plain view, so it can appear while a native modal is still being dismissed. */
 export function ConfirmDialog() {
   const { t } = useTranslation();
@@ -31,7 +36,7 @@ export function ConfirmDialog() {
       style={styles.wrapper}
       contentContainerStyle={styles.surface}
     >
-      <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
+      <View ref={focusView} tabIndex={-1} role="dialog" aria-modal aria-label={title} style={styles.dialog}>
         <Text role="heading" variant="heading">
           {title}
         </Text>
@@ -64,7 +69,7 @@ export function ConfirmDialog() {
 const styles = StyleSheet.create({
   wrapper: { alignItems: 'center', padding: space.xl },
   surface: { width: '100%', maxWidth: 400, borderRadius: radii.panel, backgroundColor: colors.card },
-  dialog: { gap: space.sm, padding: space.xl },
+  dialog: { gap: space.sm, padding: space.xl, borderRadius: radii.panel },
   message: { flexGrow: 0, maxHeight: 260 },
   actions: { marginTop: space.lg, gap: space.md },
   action: { flexGrow: 1, minWidth: '46%', maxWidth: '100%' },

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, space } from '../../theme/tokens';
 import { Button, type ButtonProps } from './Button';
 
+export const FAB_HEIGHT = 56;
+
 export function Fab(props: Pick<ButtonProps, 'icon' | 'label' | 'onPress' | 'disabled'>) {
   return (
     <View style={styles.container}>
@@ -20,5 +22,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     boxShadow: shadows.raised,
   },
-  button: { minHeight: 56, paddingHorizontal: space.gutter, borderRadius: radii.pill },
+  button: { minHeight: FAB_HEIGHT, paddingHorizontal: space.gutter, borderRadius: radii.pill },
 });

@@ -1,11 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Live } from '../../services/live';
 import { layout } from '../../theme/layout';
-import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { Skeleton } from './Skeleton';
 
@@ -23,18 +20,10 @@ export function LiveContent<Data>({
   padded = false,
   children,
 }: LiveContentProps<Data>) {
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
   if (live.status === 'ready' || live.status === 'cached') return children(live.data);
 
-  let placeholder = skeleton;
-  if (live.status === 'failed') {
-    placeholder = <ErrorState error={live.error} onRetry={live.retry} />;
-  } else if (!isOnline) {
-    placeholder = (
-      <EmptyState drawing="offline" title={t('common.offline.title')} message={t('common.offline.message')} />
-    );
-  }
+  const placeholder =
+    live.status === 'failed' ? <ErrorState error={live.error} onRetry={live.retry} /> : skeleton;
   return padded ? (
     <ScrollView contentContainerStyle={layout.listContent}>{placeholder}</ScrollView>
   ) : (

@@ -1,11 +1,14 @@
-import type { ReactNode, Ref } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from '../../theme/layout';
 import { colors, space } from '../../theme/tokens';
+import { FAB_HEIGHT } from './Fab';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { MIN_SNACKBAR_OFFSET, snackbarOffsetStore } from './snackbarOffset';
 
 interface ScreenProps extends ScreenHeaderProps {
   /** Set it to false for an unpadded body, when `children` scroll by themselves. */
@@ -21,6 +24,11 @@ export function Screen({ scroll = true, scrollRef, footer, fab, children, ...hea
   const insets = useSafeAreaInsets();
   // On a tab screen, the tab bar covers the bottom inset.
   const bottomInset = headerProps.variant === 'tab' ? 0 : insets.bottom;
+  const [footerHeight, setFooterHeight] = useState(0);
+  const snackbarOffset =
+    Math.max(MIN_SNACKBAR_OFFSET, footer ? footerHeight - bottomInset : 0) + (fab ? FAB_HEIGHT : 0);
+  useFocusEffect(useCallback(() => snackbarOffsetStore.set(snackbarOffset), [snackbarOffset]));
+
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.screen}>
       <ScreenHeader {...headerProps} />
@@ -41,7 +49,12 @@ export function Screen({ scroll = true, scrollRef, footer, fab, children, ...hea
         {fab}
       </View>
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomInset + space.md }]}>{footer}</View>
+        <View
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[styles.footer, { paddingBottom: bottomInset + space.md }]}
+        >
+          {footer}
+        </View>
       ) : null}
     </KeyboardAvoidingView>
   );

@@ -38,12 +38,19 @@ export function SegmentedTabs<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: 3, borderRadius: radii.button, backgroundColor: colors.track },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 3,
+    borderRadius: radii.button,
+    backgroundColor: colors.track,
+  },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    maxWidth: '100%',
     justifyContent: 'center',
     minHeight: MIN_TARGET_SIZE,
-    paddingHorizontal: space.xs,
+    padding: space.xs,
     borderRadius: radii.button - 3,
   },
   selectedTab: { backgroundColor: colors.card, boxShadow: shadows.card },

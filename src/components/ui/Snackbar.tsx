@@ -3,21 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Snackbar as PaperSnackbar } from 'react-native-paper';
 
+import { useStore } from '../../hooks/useStore';
 import { layout } from '../../theme/layout';
 import { colors, MIN_TARGET_SIZE, radii, space } from '../../theme/tokens';
 import { useFontStyle } from './FontProvider';
+import { snackbarOffsetStore } from './snackbarOffset';
 import { SnackbarMessageContext } from './SnackbarProvider';
 import { Text } from './Text';
 
 const MESSAGE_DURATION_MS = 4000;
 const UNDO_DURATION_MS = 8000;
-/** Keeps the tab bar and a screen's bottom bar uncovered. */
-const BOTTOM_OFFSET = 80;
 
 export function Snackbar() {
   const { t } = useTranslation();
   const message = useContext(SnackbarMessageContext);
   const labelStyle = useFontStyle('bold');
+  const bottom = useStore(snackbarOffsetStore);
   if (!message) return null;
 
   const { id, text, onUndo, dismiss } = message;
@@ -35,7 +36,7 @@ export function Snackbar() {
           contentStyle: styles.action,
         }
       }
-      wrapperStyle={[layout.column, styles.wrapper]}
+      wrapperStyle={[layout.column, { bottom }]}
       style={styles.snackbar}
     >
       <Text variant="small" color={colors.onPrimary}>
@@ -46,7 +47,6 @@ export function Snackbar() {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: BOTTOM_OFFSET },
   snackbar: { marginHorizontal: space.gutter, borderRadius: radii.button },
   action: { minHeight: MIN_TARGET_SIZE },
 });

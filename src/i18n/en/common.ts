@@ -81,6 +81,7 @@ export const common: Translation<typeof source> = {
     pause: 'Pause',
     position: 'Position',
     fastRate: '1.5× speed',
+    offline: 'The recording can be played once you are connected.',
     failed: 'The recording cannot be played. Check your connection and retry.',
   },
 };

@@ -4,7 +4,7 @@ import type { reports as source } from '../zh/reports';
 export const reports: Translation<typeof source> = {
   title: 'Report',
   submittedAt: 'Submitted {{time}}',
-  attemptWithScore: 'Attempt {{attempt}} · {{score}}',
+  attemptWithScore: 'Attempt {{attempt}}\n{{score}}',
   aiScoreLabel: 'AI 参考分 {{score}}',
   teacherWords: 'From the teacher',
   flowerReceived: 'The teacher sent a flower',

@@ -75,6 +75,7 @@ export const common = {
     pause: '暂停',
     position: '播放进度',
     fastRate: '1.5× 倍速',
+    offline: '联网后就能播放录音。',
     failed: '录音无法播放，请检查网络后重试。',
   },
 };

@@ -1,7 +1,7 @@
 export const reports = {
   title: '评测报告',
   submittedAt: '{{time}} 提交',
-  attemptWithScore: '第 {{attempt}} 次 · {{score}}',
+  attemptWithScore: '第 {{attempt}} 次\n{{score}} 分',
   aiScoreLabel: 'AI 参考分 {{score}}',
   teacherWords: '老师的话',
   flowerReceived: '老师奖励了一朵小红花',
