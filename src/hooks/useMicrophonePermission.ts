@@ -24,6 +24,7 @@ export function useMicrophonePermission(): MicrophoneAccess {
   }, []);
 
   async function requestAccess(): Promise<boolean> {
+    if (permission === 'granted') return true;
     const nextPermission = await requestMicrophonePermission();
     setPermission(nextPermission);
     return nextPermission === 'granted';

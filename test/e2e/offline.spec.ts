@@ -28,16 +28,33 @@ const OFFLINE_BANNER = 'Offline. Showing what was last saved.';
 /** The app writes snapshots to the mirror in the background, with no visible signal. */
 const MIRROR_WRITE_DELAY_MS = 1500;
 
-/** Restarts the app with no network. Its own code stays available, as it is on a phone. */
-async function restartOffline(page: Page): Promise<void> {
+/**
+ * Restarts the app with no network and returns the function that reconnects it. Unlike `setOffline`, this
+ * leaves the app's own code available, as it is on a phone.
+ */
+async function restartOffline(page: Page): Promise<() => Promise<void>> {
+  const context = page.context();
+  const session = await context.newCDPSession(page);
+  const overrideNetworkState = (offline: boolean) =>
+    session.send('Network.overrideNetworkState', {
+      offline,
+      latency: 0,
+      downloadThroughput: -1,
+      uploadThroughput: -1,
+    });
+  const isServerUrl = (url: URL) => url.origin !== PHONE_CONTEXT.baseURL;
+
   await page.waitForTimeout(MIRROR_WRITE_DELAY_MS);
-  // A fulfilled document has no loopback address, so it needs this permission to reach the emulators.
-  await page.context().grantPermissions(['local-network-access']);
-  await page
-    .context()
-    .route(`${PHONE_CONTEXT.baseURL}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
-  await page.context().setOffline(true);
+  await context.route(isServerUrl, (route) => route.abort('internetdisconnected'));
+  await context.setOffline(false);
+  await session.send('Network.enable');
+  await overrideNetworkState(true);
   await page.reload();
+
+  return async () => {
+    await context.unroute(isServerUrl);
+    await overrideNetworkState(false);
+  };
 }
 
 async function queueTakeOffline(openApp: OpenApp) {
@@ -52,11 +69,12 @@ async function queueTakeOffline(openApp: OpenApp) {
 test.describe('upload queue', { tag: '@offline' }, () => {
   test('queued work survives a reload and is sent on reconnection', async ({ openApp }) => {
     const { page, task } = await queueTakeOffline(openApp);
-    await restartOffline(page);
+    const reconnect = await restartOffline(page);
     await expect(getHeading(page, 'Saved on this phone')).toBeVisible();
+    await expect(page.getByText('uploads by itself when you are back online')).toBeVisible();
     await expectNoSeriousAxeViolations(page);
 
-    await page.context().setOffline(false);
+    await reconnect();
 
     await expect(page).toHaveURL(/\/results\//);
     expect(await listSubmissions(task)).toHaveLength(1);

@@ -38,6 +38,7 @@ export function TaskSummary({ assignment, work, now }: TaskViewProps) {
   const { t } = useTranslation();
   const { task } = assignment;
   const { blocker } = work;
+  const attemptsKey = task.type === 'book_reading' ? 'work.task.retellingsLeft' : 'work.task.attemptsLeft';
   return (
     <>
       <View style={layout.wrap}>
@@ -48,7 +49,7 @@ export function TaskSummary({ assignment, work, now }: TaskViewProps) {
         />
         <TaskStatusBadge status={getTaskStatus(task, now)} />
         {!blocker && work.serverStatus && (
-          <Badge label={t('work.task.attemptsLeft', { count: LIMITS.maxAttempts - work.attemptCount })} />
+          <Badge label={t(attemptsKey, { count: LIMITS.maxAttempts - work.attemptCount })} />
         )}
       </View>
       {blocker && (

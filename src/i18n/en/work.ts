@@ -52,6 +52,8 @@ export const work: Translation<typeof source> = {
     fallbackTitle: 'Task',
     attemptsLeft: '{{count}} attempts left',
     attemptsLeft_one: '1 attempt left',
+    retellingsLeft: '{{count}} retellings left',
+    retellingsLeft_one: '1 retelling left',
     viewReport: 'View report',
     notStarted: 'This task starts {{time}}.',
     goneTitle: 'This task is no longer available',

@@ -46,6 +46,7 @@ export const work = {
   task: {
     fallbackTitle: '任务',
     attemptsLeft: '还能交 {{count}} 次',
+    retellingsLeft: '复述还能交 {{count}} 次',
     viewReport: '查看报告',
     notStarted: '任务 {{time}} 开始。',
     goneTitle: '这项任务打不开了',
