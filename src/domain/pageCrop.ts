@@ -7,7 +7,7 @@ export interface Thumbnail {
   data: Uint8Array;
 }
 
-/** The long edge at which a pencil stroke is still visible and the search takes a few milliseconds. */
+/** The long edge at which a pencil stroke is still visible. */
 export const THUMBNAIL_EDGE_PX = 320;
 
 /** Fractions of the paper's brightness. A pixel of another hue must be brighter to count as paper. */
@@ -16,8 +16,6 @@ const MAX_WARMTH_DIFFERENCE = 0.2;
 /** A stroke is darker than the pixels at this distance on both sides of it. */
 const STROKE_RADIUS = 2;
 const MIN_STROKE_CONTRAST = 6;
-/** A row or a column with fewer page pixels holds only noise. */
-const MIN_PIXELS_PER_LINE = 3;
 const MARGIN = 0.025;
 
 function getBrightness({ data }: Thumbnail, pixel: number): number {
@@ -40,17 +38,15 @@ function findPaperPixel({ width, height }: Thumbnail, brightness: Uint8Array): n
   return pixels.sort((a, b) => brightness[a]! - brightness[b]!)[Math.floor(pixels.length * 0.75)]!;
 }
 
-function isStrokePixel(brightness: Uint8Array, pixel: number, step: number): boolean {
-  const ground = Math.min(brightness[pixel - step] ?? 0, brightness[pixel + step] ?? 0);
+function isDarkerThanSides(brightness: Uint8Array, pixel: number, sideOffset: number): boolean {
+  const ground = Math.min(brightness[pixel - sideOffset] ?? 0, brightness[pixel + sideOffset] ?? 0);
   return ground - brightness[pixel]! >= MIN_STROKE_CONTRAST;
 }
 
 /** Returns the start and the length, as fractions, of the lines that hold the page. */
-function findExtent(pixelCounts: number[]): [number, number] {
-  const isPageLine = pixelCounts.map((count) => count >= MIN_PIXELS_PER_LINE);
-  if (!isPageLine.includes(true)) return [0, 1];
-  const start = Math.max(0, isPageLine.indexOf(true) / pixelCounts.length - MARGIN);
-  const end = Math.min(1, (isPageLine.lastIndexOf(true) + 1) / pixelCounts.length + MARGIN);
+function findExtent(isPageLine: boolean[]): [number, number] {
+  const start = Math.max(0, isPageLine.indexOf(true) / isPageLine.length - MARGIN);
+  const end = Math.min(1, (isPageLine.lastIndexOf(true) + 1) / isPageLine.length + MARGIN);
   return [start, end - start];
 }
 
@@ -59,31 +55,38 @@ function findExtent(pixelCounts: number[]): [number, number] {
  * stroke are left out, so writing in a deep shadow is kept, and a doubtful photo stays whole.
  */
 export function findPageBox(thumbnail: Thumbnail): BoundingBox {
-  const brightness = new Uint8Array(thumbnail.width * thumbnail.height).map((_, pixel) =>
-    getBrightness(thumbnail, pixel),
-  );
+  const { width, height } = thumbnail;
+  const brightness = new Uint8Array(width * height).map((_, pixel) => getBrightness(thumbnail, pixel));
   const paperPixel = findPaperPixel(thumbnail, brightness);
   const paperWarmth = getWarmth(thumbnail, paperPixel);
 
-  function isPagePixel(pixel: number): boolean {
-    const relativeBrightness = brightness[pixel]! / brightness[paperPixel]!;
-    if (relativeBrightness >= MIN_PAPER_BRIGHTNESS.anyHue) return true;
-    if (Math.abs(getWarmth(thumbnail, pixel) - paperWarmth) > MAX_WARMTH_DIFFERENCE) return false;
+  const hasPaperHue = (pixel: number) =>
+    Math.abs(getWarmth(thumbnail, pixel) - paperWarmth) <= MAX_WARMTH_DIFFERENCE;
+
+  function isPaper(pixel: number): boolean {
+    const minFraction = hasPaperHue(pixel) ? MIN_PAPER_BRIGHTNESS.sameHue : MIN_PAPER_BRIGHTNESS.anyHue;
+    return brightness[pixel]! >= brightness[paperPixel]! * minFraction;
+  }
+
+  /** `across` and `along` are index offsets of one pixel. A stroke is at least two pixels long; noise is not. */
+  function isStroke(pixel: number, across: number, along: number): boolean {
+    const sideOffset = across * STROKE_RADIUS;
     return (
-      relativeBrightness >= MIN_PAPER_BRIGHTNESS.sameHue ||
-      isStrokePixel(brightness, pixel, STROKE_RADIUS) ||
-      isStrokePixel(brightness, pixel, STROKE_RADIUS * thumbnail.width)
+      isDarkerThanSides(brightness, pixel, sideOffset) &&
+      isDarkerThanSides(brightness, pixel + along, sideOffset) &&
+      hasPaperHue(pixel + sideOffset)
     );
   }
 
-  const columnCounts = new Array<number>(thumbnail.width).fill(0);
-  const rowCounts = new Array<number>(thumbnail.height).fill(0);
+  const isPageColumn = new Array<boolean>(width).fill(false);
+  const isPageRow = new Array<boolean>(height).fill(false);
   for (let pixel = 0; pixel < brightness.length; pixel++) {
-    if (!isPagePixel(pixel)) continue;
-    columnCounts[pixel % thumbnail.width]!++;
-    rowCounts[Math.floor(pixel / thumbnail.width)]!++;
+    if (isPaper(pixel) || isStroke(pixel, 1, width) || isStroke(pixel, width, 1)) {
+      isPageColumn[pixel % width] = true;
+      isPageRow[Math.floor(pixel / width)] = true;
+    }
   }
-  const [x, width] = findExtent(columnCounts);
-  const [y, height] = findExtent(rowCounts);
-  return { x, y, width, height };
+  const [x, boxWidth] = findExtent(isPageColumn);
+  const [y, boxHeight] = findExtent(isPageRow);
+  return { x, y, width: boxWidth, height: boxHeight };
 }

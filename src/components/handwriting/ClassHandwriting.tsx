@@ -65,7 +65,7 @@ export function ClassHandwriting({ task, entries, onOpenReport, onFollowUp }: Cl
         <PagedTiles
           key={selected.char}
           items={selected.samples}
-          minTileWidth={72}
+          minTileWidth={66}
           renderTile={({ student, report, written }, width) => (
             <ScoredTile
               key={student.id}

@@ -54,7 +54,7 @@ export function ComparisonGroup({
   return (
     <View role="group" aria-label={title} style={styles.group}>
       <Badge label={title} tone={tone} icon={icon} />
-      <PagedTiles items={results} minTileWidth={100} renderTile={renderTile} />
+      <PagedTiles items={results} minTileWidth={88} renderTile={renderTile} />
       {message !== undefined && (
         <Text variant="small" secondary>
           {message}

@@ -7,7 +7,6 @@ import { useStrokeOutlines } from '../../hooks/useStrokeOutlines';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
-import { Text } from '../ui/Text';
 import { CharacterComparison } from './CharacterComparison';
 import { CharacterSheet } from './CharacterSheet';
 import { ComparisonGroup } from './ComparisonGroup';
@@ -86,9 +85,6 @@ function AnalyzedReport({
             onPress={() => setShowsOthers(true)}
           />
         )}
-        <Text variant="caption" secondary>
-          {t('handwriting.report.limits')}
-        </Text>
       </Card>
       <CharacterSheet characters={results} selectedIndex={selectedIndex} onSelect={setSelectedIndex}>
         {(result) => <CharacterComparison result={result} outline={outlines[result.char]} />}

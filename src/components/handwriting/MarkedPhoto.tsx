@@ -21,24 +21,30 @@ export interface Photo {
 interface MarkedPhotoProps extends Photo, ImageOptions {
   /** The size on screen. */
   size: Size;
+  /** The scale that an ancestor applies. */
+  zoom?: number;
 }
 
-const MARK_PADDING = 3;
+const MARK_PADDING = 4;
 /** The score labels of smaller marks would cover the neighbouring characters. */
 const MIN_LABELED_MARK_SIZE = 20;
 
-function Mark({ mark, photoSize }: { mark: WrittenCharacter; photoSize: Size }) {
+function Mark({ mark, photoSize, zoom }: { mark: WrittenCharacter; photoSize: Size; zoom: number }) {
   const box = rotateBox(mark.box, mark.photo.rotation);
   const color = bandTints[getScoreBand(mark.score)].foreground;
+  // The mark is laid out at its zoomed size and scaled back, so that its border and label never grow.
+  const width = box.width * photoSize.width * zoom + 2 * MARK_PADDING;
+  const height = box.height * photoSize.height * zoom + 2 * MARK_PADDING;
   const frame = {
-    left: box.x * photoSize.width - MARK_PADDING,
-    top: box.y * photoSize.height - MARK_PADDING,
-    width: box.width * photoSize.width + 2 * MARK_PADDING,
-    height: box.height * photoSize.height + 2 * MARK_PADDING,
+    width,
+    height,
+    left: (box.x + box.width / 2) * photoSize.width - width / 2,
+    top: (box.y + box.height / 2) * photoSize.height - height / 2,
+    transform: [{ scale: 1 / zoom }],
   };
   return (
     <View aria-hidden testID="character-mark" style={[styles.mark, frame, { borderColor: color }]}>
-      {Math.max(frame.width, frame.height) >= MIN_LABELED_MARK_SIZE && (
+      {Math.max(width, height) >= MIN_LABELED_MARK_SIZE && (
         <View style={[styles.label, { backgroundColor: color }]}>
           <Text
             variant="caption"
@@ -57,7 +63,7 @@ function Mark({ mark, photoSize }: { mark: WrittenCharacter; photoSize: Size }) 
 }
 
 /** An upright photo with a frame and a score at each character that was found. */
-export function MarkedPhoto({ number, geometry, marks, size, ...imageProps }: MarkedPhotoProps) {
+export function MarkedPhoto({ number, geometry, marks, size, zoom = 1, ...imageProps }: MarkedPhotoProps) {
   const { t } = useTranslation();
   return (
     <View style={size}>
@@ -68,14 +74,14 @@ export function MarkedPhoto({ number, geometry, marks, size, ...imageProps }: Ma
         size={size}
       />
       {marks.map((mark) => (
-        <Mark key={mark.index} mark={mark} photoSize={size} />
+        <Mark key={mark.index} mark={mark} photoSize={size} zoom={zoom} />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  mark: { position: 'absolute', alignItems: 'center', borderWidth: 1.5, borderRadius: space.xs },
+  mark: { position: 'absolute', alignItems: 'center', borderWidth: 2, borderRadius: space.xs },
   label: { position: 'absolute', top: '100%', width: 24, borderRadius: space.xs },
-  score: { lineHeight: 13 },
+  score: { lineHeight: 15 },
 });

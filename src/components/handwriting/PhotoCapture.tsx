@@ -72,7 +72,7 @@ export function PhotoCapture({ onRemove, ...draft }: PhotoCaptureProps) {
         {count === 0 ? (
           <PhotoTips />
         ) : (
-          <TileGrid minTileWidth={96}>
+          <TileGrid minTileWidth={90}>
             {(width) =>
               draft.photoUris.map((uri, index) => (
                 <DraftPhoto

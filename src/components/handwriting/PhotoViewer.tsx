@@ -51,11 +51,12 @@ export function PhotoViewer({ photo, onClose }: PhotoViewerProps) {
           <IconButton icon="x" color={colors.onPrimary} label={t('common.actions.close')} onPress={onClose} />
         </View>
         <ZoomableView contentSize={rotateSize(photo.geometry, photo.geometry.rotation)}>
-          {(size) => (
+          {(size, zoom) => (
             <MarkedPhoto
               {...photo}
               marks={showsMarks ? photo.marks : []}
               size={size}
+              zoom={zoom}
               allowDownscaling={false}
             />
           )}

@@ -31,7 +31,7 @@ export function TargetCharacters({ targetChars, pinyin }: TargetCharactersProps)
           {t('handwriting.targets.hint')}
         </Text>
       </View>
-      <TileGrid minTileWidth={70}>
+      <TileGrid minTileWidth={66}>
         {(size) =>
           targets.map((target) => (
             <CharacterGrid

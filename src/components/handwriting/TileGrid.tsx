@@ -15,12 +15,16 @@ export function TileGrid({ minTileWidth, children }: TileGridProps) {
   const [width, setWidth] = useState(0);
   const columnCount = Math.max(1, Math.floor((width + GAP) / (minTileWidth + GAP)));
   return (
-    <View style={styles.grid} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
-      {width > 0 && children(Math.floor((width + GAP) / columnCount) - GAP)}
+    <View
+      style={[styles.grid, width === 0 && styles.unmeasured]}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+    >
+      {children(Math.max(minTileWidth, Math.floor((width + GAP) / columnCount) - GAP))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   grid: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', columnGap: GAP, rowGap: space.md },
+  unmeasured: { opacity: 0 },
 });

@@ -20,7 +20,7 @@ interface ZoomableViewProps {
   /** Only its proportions matter. */
   contentSize: Size;
   /** Renders the content at the size that fits the view. */
-  children: (size: Size) => ReactNode;
+  children: (size: Size, zoom: number) => ReactNode;
 }
 
 type ViewportUpdater = (update: (viewport: Viewport) => Viewport) => void;
@@ -65,7 +65,7 @@ export function ZoomableView({ contentSize: { width, height }, children }: Zooma
     [fittedSize, frame],
   );
   const gesture = useMemo(() => createZoomGesture(frame, updateViewport), [frame, updateViewport]);
-  const content = useMemo(() => children(fittedSize), [children, fittedSize]);
+  const content = useMemo(() => children(fittedSize, scale), [children, fittedSize, scale]);
   const zoomBy = (factor: number) => updateViewport((viewport) => zoomViewport(viewport, factor));
 
   return (

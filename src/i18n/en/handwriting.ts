@@ -55,8 +55,6 @@ export const handwriting: Translation<typeof source> = {
     written: 'Written',
     model: 'Model',
     notFound: 'Illegible',
-    limits:
-      'The AI judges shape only. It does not check stroke order, or notice an extra or a missing stroke.',
   },
   class: {
     hardest: 'Hardest characters',

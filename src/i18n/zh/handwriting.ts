@@ -49,7 +49,6 @@ export const handwriting = {
     written: '孩子写的',
     model: '范字',
     notFound: '没有认出',
-    limits: 'AI 只看字形，不判断笔顺，也看不出多一笔、少一笔的错字。',
   },
   class: {
     hardest: '全班最难写的字',

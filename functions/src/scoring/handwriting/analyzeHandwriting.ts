@@ -7,6 +7,7 @@ import type {
 } from '../../../../src/domain/entities';
 import { computeHandwritingScore } from '../../../../src/domain/scoring/formulas';
 import type { Analysis, HandwritingRequest } from '../../ports/Scorer';
+import { memoizeAsync } from '../memoize';
 import { decodePhoto, type DecodedPhoto } from './decodePhoto';
 import { isPrintedPage } from './printDetection';
 import { isClearSample, readPhoto } from './readPhoto';
@@ -27,7 +28,7 @@ interface PhotoResult {
   copies: LocatedSample[];
 }
 
-let recognizerPromise: Promise<Recognizer> | undefined;
+const getRecognizer = memoizeAsync(() => loadRecognizer(getModelDirectory()));
 
 async function analyzePhoto(
   recognizer: Recognizer,
@@ -74,7 +75,7 @@ export async function analyzeHandwriting(
     decodedPhotos.push(photo);
   }
 
-  const recognizer = await (recognizerPromise ??= loadRecognizer(getModelDirectory()));
+  const recognizer = await getRecognizer();
   const targets = [...request.targetChars];
   // The model could never find such a target, and the child would lose marks for correct work.
   if (!targets.every(recognizer.hasCharacter)) return { status: 'unscorable', reason: 'low-confidence' };

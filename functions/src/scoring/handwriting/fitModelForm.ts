@@ -16,7 +16,9 @@ export interface FormFit {
   displacement: number;
   /** The length of all the model form's strokes, in points. */
   pointCount: number;
-  /** Maps the whole model form onto the ink. */
+  /** The ink's size relative to the model form's. */
+  scale: number;
+  /** Maps the whole model form onto the ink, after that is divided by `scale`. */
   transform: Affine;
 }
 
@@ -41,7 +43,7 @@ const OUTLIER_COST = 25;
 const MAX_COST = 100;
 const UNMATCHED_COST = Number.MAX_VALUE;
 const CHARACTER_FIT = { iterationCount: 3, stiffness: 30 };
-const STROKE_FIT = { iterationCount: 3, stiffness: 20 };
+const STROKE_FIT = { iterationCount: 3, stiffness: 60 };
 /** Added to both variances, so that the scale across a flat character such as 一 stays near 1. */
 const VARIANCE_FLOOR = 30;
 
@@ -140,8 +142,18 @@ function computeError(matches: readonly Match[]): number {
   return computeSum(matches.map(({ cost, share }) => share * Math.sqrt(Math.min(cost, MAX_COST))));
 }
 
-/** Aligns `form` with a non-empty `skeleton` by iterative closest points: as a whole, then stroke by stroke. */
-export function fitModelForm(form: ModelForm, skeleton: readonly StrokePoint[]): FormFit {
+/** Aligns `form` with non-empty `inkPoints` by iterative closest points: as a whole, then stroke by stroke. */
+export function fitModelForm(form: ModelForm, inkPoints: readonly StrokePoint[]): FormFit {
+  // Scaling the ink to the model form's size keeps the errors independent of how tightly it was cropped.
+  const { xx, yy } = alignMoments(form, inkPoints);
+  const scale = (xx + yy) / 2;
+  const skeleton = inkPoints.map(({ x, y, cosine, sine, weight }) => ({
+    x: x / scale,
+    y: y / scale,
+    cosine,
+    sine,
+    weight,
+  }));
   const matchWholeForm = (affine: Affine) =>
     matchPoints(
       form,
@@ -177,6 +189,7 @@ export function fitModelForm(form: ModelForm, skeleton: readonly StrokePoint[]):
     }),
   );
   return {
+    scale,
     placementError,
     pointCount: displacements.length,
     layoutError,

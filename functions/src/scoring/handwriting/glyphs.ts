@@ -1,8 +1,8 @@
 import type { GrayImage } from './grayImage';
 import { createBlob, type InkBlob } from './inkBlobs';
+import { findWritingBounds } from './inkBounds';
 import {
   computeGap,
-  computeOverlap,
   getHeight,
   getLongSide,
   getShortSide,
@@ -28,7 +28,6 @@ const MIN_STROKE_SIZE = 0.27;
 const MAX_BLOB_SIZE = 1.6;
 const MAX_MERGE_GAP = 0.36;
 const MAX_THIN_ASPECT = 0.3;
-const SPECK_FRACTION = 0.03;
 
 function createGlyph(blob: InkBlob): Glyph {
   return {
@@ -95,16 +94,18 @@ export function isThinGlyph({ bounds }: Glyph): boolean {
   return getShortSide(bounds) < getLongSide(bounds) * MAX_THIN_ASPECT;
 }
 
-/** Drops the specks and faint remnants of rules that lie outside the glyph's firm strokes. */
-function trimGlyph(glyph: Glyph): Glyph {
-  const peakDensity = getPeakDensity(glyph);
-  const isFirm = ({ pixels, peakDensity: density }: InkBlob) =>
-    density >= peakDensity * (pixels.length < glyph.pixelCount * SPECK_FRACTION ? 0.65 : 0.4);
-  const core = glyph.blobs.filter(isFirm).map(createGlyph).reduce(mergeGlyphs);
-  return glyph.blobs
-    .filter((blob) => isFirm(blob) || computeOverlap(blob.bounds, core.bounds) > 0.6)
-    .map(createGlyph)
-    .reduce(mergeGlyphs);
+/** Drops the specks and the remnants of guide lines that lie outside the writing. */
+function trimGlyph(glyph: Glyph, ink: GrayImage): Glyph {
+  const { left, top, right, bottom } = findWritingBounds(glyph.blobs, glyph.bounds, ink);
+  const isInside = (pixel: number) => {
+    const x = pixel % ink.width;
+    return x >= left && x < right && pixel >= top * ink.width && pixel < bottom * ink.width;
+  };
+  const parts = glyph.blobs.flatMap(({ pixels, peakDensity }) => {
+    const insidePixels = pixels.filter(isInside);
+    return insidePixels.length > 0 ? [createGlyph({ ...createBlob(insidePixels, ink), peakDensity })] : [];
+  });
+  return parts.length > 0 ? parts.reduce(mergeGlyphs) : glyph;
 }
 
 /** Returns the long side of a typical character, in pixels. */
@@ -137,10 +138,10 @@ export function groupBlobs(blobs: InkBlob[], ink: GrayImage, characterSize: numb
     return mergedSize <= maxSize ? mergedSize + 2 * gap : Infinity;
   });
   return glyphs
-    .map(trimGlyph)
     .filter(
       (glyph) =>
         getLongSide(glyph.bounds) >= characterSize * MIN_GLYPH_SIZE &&
         glyph.maxBlobSize >= characterSize * MIN_STROKE_SIZE,
-    );
+    )
+    .map((glyph) => trimGlyph(glyph, ink));
 }

@@ -76,7 +76,7 @@ export function createSamples(
   probabilities: [string, number][],
 ): Sample[] {
   if (probabilities.length === 0) return [];
-  const skeleton = extractSkeleton(cropGlyph(glyph, page.ink, rotation));
+  const skeleton = extractSkeleton(cropRegion(glyph, page.ink, rotation));
   if (skeleton.length === 0) return [];
   return probabilities.map(([char, confidence]) => {
     const form = loadModelForm(char);

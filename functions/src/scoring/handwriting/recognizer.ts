@@ -21,7 +21,7 @@ export interface Recognizer {
 export const TILE_SIZE = 48;
 /** The model was trained on text lines about this many characters long, and reads a lone tile worse. */
 const TILES_PER_LINE = 7;
-const THREAD_COUNT = 2;
+export const THREAD_COUNT = 2;
 const MIN_FRAME_PROBABILITY = 0.0005;
 const HAN_CHARACTER = /^\p{Script=Han}$/u;
 const LATIN_LETTER = /^\p{Script=Latin}$/u;
@@ -123,6 +123,8 @@ export async function loadRecognizer(modelDirectory: string): Promise<Recognizer
   const classes = ['', ...entries, ' '].map((char) => HOMOGLYPHS[char] ?? char);
   const session = await InferenceSession.create(path.join(modelDirectory, modelFileName), {
     intraOpNumThreads: THREAD_COUNT,
+    // Between lines, a spinning pool thread would take CPU time from the image processing.
+    extra: { session: { intra_op: { allow_spinning: '0' } } },
   });
 
   return {

@@ -6,7 +6,7 @@ import { getCenter, getHeight, getLongSide, getShortSide, getWidth, type Rectang
 import { computeMedian } from './statistics';
 
 /** Pieces of a grid, of lined paper or of the page's edge can form these. */
-const GRID_CHARACTERS = '一二三十口日曰田目工土士干王丰上丁卜川井山中';
+export const GRID_CHARACTERS = '一二三十口日曰田目工土士干王丰上丁卜川井山中';
 const MIN_CONFIDENCE = { amongWriting: 0.15, alone: 0.5 };
 /** A blurred hairline rule stays below this density. */
 const MIN_PEAK_DENSITY = 48;

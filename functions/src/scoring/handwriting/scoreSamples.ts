@@ -16,8 +16,11 @@ interface Scale {
 }
 
 // The inner knots of these two scales are the 10th, 50th, 90th and 98th percentiles of real copybook cells.
-const STROKE_SCALE: Scale = { errors: [1.5, 1.9, 2.37, 3.02, 3.54, 4.5], scores: [100, 97, 87, 68, 52, 30] };
-const STRUCTURE_SCALE: Scale = { errors: [2, 2.94, 3.87, 5.13, 6.08, 8], scores: [100, 97, 88, 71, 55, 30] };
+const STROKE_SCALE: Scale = { errors: [1.4, 1.93, 2.43, 3.09, 3.59, 4.6], scores: [100, 96, 87, 69, 53, 30] };
+const STRUCTURE_SCALE: Scale = {
+  errors: [1.8, 2.79, 3.78, 4.98, 5.91, 8],
+  scores: [100, 96, 87, 69, 53, 30],
+};
 // The median of careful pencil homework is 0.18.
 const NEATNESS_SCALE: Scale = {
   errors: [0.05, 0.12, 0.18, 0.3, 0.5, 0.8],
@@ -45,13 +48,13 @@ function getComplexity({ pointCount }: FormFit): number {
 }
 
 /** Each stroke's shape, length and direction, and a little of how readily the recognizer reads the whole. */
-export function computeStrokeError(fit: FormFit, confidence: number): number {
+function computeStrokeError(fit: FormFit, confidence: number): number {
   const doubt = Math.log(Math.max(1 - confidence, MIN_DOUBT) / MIN_DOUBT);
   return (fit.strokeError + fit.layoutError) / 2 / getComplexity(fit) ** 0.45 + DOUBT_WEIGHT * doubt;
 }
 
 /** How far the strokes sit from their places in the character. */
-export function computeStructureError(fit: FormFit): number {
+function computeStructureError(fit: FormFit): number {
   return (fit.placementError + fit.displacement / 2) / getComplexity(fit) ** 0.25;
 }
 

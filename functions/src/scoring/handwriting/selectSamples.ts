@@ -60,23 +60,25 @@ function selectGreedily(
   return selected;
 }
 
+/** Of several cuts of one character, the cleanest ranks first. */
+function computeCutMerit(sample: Sample): number {
+  return computeSupport(sample) + 0.5 * Math.log(sample.glyph.pixelCount);
+}
+
+/** Of different characters, the one that explains more ink ranks first: 像 rather than its 象. */
+function computeCharacterMerit(sample: Sample, targets: readonly string[]): number {
+  // A character that is not a target must be read confidently to displace one that is.
+  const targetBonus = targets.includes(sample.char) ? 0.2 : 3 * Math.log(sample.confidence);
+  return 2 * Math.log(sample.glyph.pixelCount) + 1.5 * Math.log(computeSupport(sample)) + targetBonus;
+}
+
 function removeOverlaps(samples: readonly Sample[], targets: readonly string[]): Sample[] {
-  const getLogInk = ({ glyph }: Sample) => Math.log(glyph.pixelCount);
-  // Of several cuts of one character, the cleanest is kept.
   const cleanestCuts = selectGreedily(
     samples,
-    (sample) => computeSupport(sample) + 0.5 * getLogInk(sample),
+    computeCutMerit,
     (a, b) => a.char === b.char && claimSameInk(a, b),
   );
-  // Of different characters, the one that explains more ink is kept: 像 rather than its 象.
-  return selectGreedily(
-    cleanestCuts,
-    (sample) =>
-      2 * getLogInk(sample) +
-      1.5 * Math.log(computeSupport(sample)) +
-      (targets.includes(sample.char) ? 0.7 : 3 * Math.log(sample.confidence)),
-    claimSameInk,
-  );
+  return selectGreedily(cleanestCuts, (sample) => computeCharacterMerit(sample, targets), claimSameInk);
 }
 
 /** Decides which characters are on the page, targets or not. No two of the result claim the same ink. */

@@ -11,10 +11,10 @@ export interface StrokePoint extends Point {
   weight: number;
 }
 
-const TILE = { size: 64, inkSize: 56 };
+const TILE = { size: 64, inkSize: 60 };
 const MIN_INK_DENSITY = 64;
 /** Thresholding against the nearby peak separates strokes that blur has joined. */
-const MIN_FRACTION_OF_PEAK = 0.66;
+const MIN_FRACTION_OF_PEAK = 0.55;
 const FULL_WEIGHT_DENSITY = 180;
 const DIRECTION_RADIUS = 3.2;
 
@@ -87,6 +87,7 @@ export function extractSkeleton(crop: GrayImage): StrokePoint[] {
   const pointsByBlock = new Map(points.map((point) => [(point.y >> 1) * width + (point.x >> 1), point]));
   return [...pointsByBlock.values()].map(({ x, y }) => {
     const { cosine, sine } = estimateDirection({ x, y }, points);
-    return { x, y, cosine, sine, weight: Math.min(1, data[y * width + x]! / FULL_WEIGHT_DENSITY) ** 2 };
+    const weight = Math.min(1, data[y * width + x]! / FULL_WEIGHT_DENSITY) ** 2;
+    return { x, y, cosine, sine, weight };
   });
 }

@@ -25,7 +25,7 @@ function getPlacement({ glyph, fit }: Sample, rotation: number): Placement {
   return {
     center: rotation % 180 === 0 ? { x, y } : { x: y, y: x },
     size,
-    logScale: Math.log((size * (xx + yy)) / 2),
+    logScale: Math.log(size * (fit?.scale ?? 1)),
     slant: xy / yy,
     rise: yx / xx,
   };

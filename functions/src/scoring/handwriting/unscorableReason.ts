@@ -1,4 +1,5 @@
 import type { UnscorableReason } from '../../../../src/domain/entities';
+import { GRID_CHARACTERS } from './ruleFragments';
 
 export interface SeenCharacter {
   char: string;
@@ -25,5 +26,7 @@ export function findUnscorableReason(
   const isUnclear = seen.filter(({ isClear }) => !isClear).length >= seen.length * MAX_UNCLEAR_FRACTION;
   const isAnotherPage =
     foundCount <= targets.length * CHANCE_MATCH_FRACTION && copies.length < seen.length / 2;
-  return isUnclear || isAnotherPage ? 'low-confidence' : null;
+  const mayBeBlank =
+    foundCount < targets.length / 2 && copies.every(({ char }) => GRID_CHARACTERS.includes(char));
+  return isUnclear || isAnotherPage || mayBeBlank ? 'low-confidence' : null;
 }
