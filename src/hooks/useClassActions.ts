@@ -14,7 +14,11 @@ import { useSnackbarAction } from './useSnackbarAction';
 export type ClassActions = ReturnType<typeof useClassActions>;
 
 /** The commands on a whole class, each with its confirmation and feedback. */
-export function useClassActions(schoolClass: SchoolClass, activeStudents: Student[]) {
+export function useClassActions(
+  schoolClass: SchoolClass,
+  activeStudents: Student[],
+  onDeleteStart: () => void,
+) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -70,6 +74,7 @@ export function useClassActions(schoolClass: SchoolClass, activeStudents: Studen
       destructive: true,
     });
     if (!isConfirmed) return;
+    onDeleteStart();
     try {
       await deleteClass(classId);
     } catch (error) {

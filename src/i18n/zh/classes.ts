@@ -35,7 +35,7 @@ export const classes = {
     code: '班级邀请码',
     open: '开放加入',
     closed: '已暂停加入',
-    closedMessage: '家长暂时不能用邀请码加入，已加入的学生不受影响。',
+    closedMessage: '家长暂时不能加入，已加入的学生不受影响。',
     share: '分享邀请',
     copyCode: '复制邀请码',
     copyMessage: '复制邀请语',

@@ -17,7 +17,7 @@ import { listActiveStudents, listRemovedStudents } from '../../../domain/roster'
 import { useClassActions } from '../../../hooks/useClassActions';
 import { useClassStudents } from '../../../hooks/useClasses';
 import { useInvite, type Invite } from '../../../hooks/useInvite';
-import { combineLive } from '../../../services/live';
+import { combineLive, LOADING } from '../../../services/live';
 import type { ScreenProps } from '../../navigation/routes';
 
 interface ClassDetailProps {
@@ -25,16 +25,17 @@ interface ClassDetailProps {
   students: Student[];
   autoShare: boolean;
   onShare: () => void;
+  onDeleteStart: () => void;
 }
 
-function ClassDetail({ invite, students, autoShare, onShare }: ClassDetailProps) {
+function ClassDetail({ invite, students, autoShare, onShare, onDeleteStart }: ClassDetailProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isRemovedSheetOpen, setIsRemovedSheetOpen] = useState(false);
   const { schoolClass } = invite;
   const activeStudents = listActiveStudents(students);
   const removedStudents = listRemovedStudents(students);
-  const actions = useClassActions(schoolClass, activeStudents);
+  const actions = useClassActions(schoolClass, activeStudents, onDeleteStart);
   const showRemovedStudents = () => setIsRemovedSheetOpen(true);
 
   const header = (
@@ -94,10 +95,19 @@ export function ClassDetailScreen({ navigation, route }: ScreenProps<'ClassDetai
   const { t } = useTranslation();
   const { classId, share = false } = route.params;
   const live = combineLive({ invite: useInvite(classId), students: useClassStudents(classId) });
+  const [hasRequestedDeletion, setHasRequestedDeletion] = useState(false);
+  // The class becomes unreadable before `deleteClass` responds and this screen closes.
+  const isClosing = hasRequestedDeletion && live.status === 'failed';
+
   return (
-    <LiveScreen title={t('classes.detail.title')} live={live}>
+    <LiveScreen title={t('classes.detail.title')} live={isClosing ? LOADING : live}>
       {(data) => (
-        <ClassDetail {...data} autoShare={share} onShare={() => navigation.replaceParams({ classId })} />
+        <ClassDetail
+          {...data}
+          autoShare={share}
+          onShare={() => navigation.replaceParams({ classId })}
+          onDeleteStart={() => setHasRequestedDeletion(true)}
+        />
       )}
     </LiveScreen>
   );
