@@ -4,7 +4,7 @@ import { hasEnoughKeyTerms } from '../../../../src/domain/taskContent';
 import type { Analysis, RetellingRequest } from '../../ports/Scorer';
 import { analyzeSpeech } from '../speech/analyzeSpeech';
 import { judgeRetelling } from './judgeRetelling';
-import { prepareTerms } from './spotTerms';
+import { prepareTerms } from './terms';
 
 export async function analyzeRetelling({
   audio,

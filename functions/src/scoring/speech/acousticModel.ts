@@ -3,7 +3,6 @@ import { readFile } from 'node:fs/promises';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 
 import { memoizeAsync } from '../memoize';
-import { MEL_BIN_COUNT } from './filterbank';
 import { findSpeechModelFiles, type SpeechModelFiles } from './modelFiles';
 import { parseModelMetadata, type ModelMetadata } from './modelMetadata';
 import { createSyllableInventory, type SyllableInventory } from './syllableInventory';
@@ -39,6 +38,8 @@ async function loadAcousticModel(files: SpeechModelFiles): Promise<AcousticModel
   const metadata = parseModelMetadata(await readFile(files.weightsPath));
   const session = await InferenceSession.create(files.weightsPath, {
     intraOpNumThreads: INFERENCE_THREAD_COUNT,
+    // By default the idle threads keep spinning while the next segment's features are computed.
+    extra: { session: { force_spinning_stop: '1' } },
   });
   const tokenLines = (await readFile(files.tokensPath, 'utf8')).trimEnd().split('\n');
   const tokens = tokenLines.map((line) => line.slice(0, line.lastIndexOf(' ')));
@@ -77,16 +78,17 @@ async function loadAcousticModel(files: SpeechModelFiles): Promise<AcousticModel
 function stackFrames(filterbank: Float32Array, metadata: ModelMetadata): Float32Array {
   const { lfr_window_size: windowSize, lfr_window_shift: windowShift } = metadata;
   const { neg_mean: negativeMean, inv_stddev: inverseDeviation } = metadata;
-  const inputCount = filterbank.length / MEL_BIN_COUNT;
-  const features = new Float32Array(Math.ceil(inputCount / windowShift) * windowSize * MEL_BIN_COUNT);
+  const binCount = negativeMean.length / windowSize;
+  const inputCount = filterbank.length / binCount;
+  const features = new Float32Array(Math.ceil(inputCount / windowShift) * windowSize * binCount);
   let outputIndex = 0;
   for (let center = 0; center < inputCount; center += windowShift) {
     for (let slot = 0; slot < windowSize; slot++) {
       const frame = Math.min(Math.max(center + slot - ((windowSize - 1) >> 1), 0), inputCount - 1);
-      for (let bin = 0; bin < MEL_BIN_COUNT; bin++) {
-        const column = slot * MEL_BIN_COUNT + bin;
+      for (let bin = 0; bin < binCount; bin++) {
+        const column = slot * binCount + bin;
         features[outputIndex++] =
-          (filterbank[frame * MEL_BIN_COUNT + bin]! + negativeMean[column]!) * inverseDeviation[column]!;
+          (filterbank[frame * binCount + bin]! + negativeMean[column]!) * inverseDeviation[column]!;
       }
     }
   }

@@ -18,9 +18,12 @@ const hammingWindow = Float64Array.from(
   (_, index) => 0.54 - 0.46 * Math.cos((2 * Math.PI * index) / (FRAME_LENGTH - 1)),
 );
 
-interface MelFilter {
-  firstBin: number;
-  weights: Float64Array;
+/** Triangular filters overlap by half, so each spectrum bin is split between two neighbouring filters. */
+interface MelFilters {
+  /** By spectrum bin. Filters are numbered from 1; 0 and `MEL_BIN_COUNT + 1` receive the discarded edges. */
+  lowerFilters: Uint8Array;
+  /** By spectrum bin: the share of its power that goes to the upper filter. */
+  upperWeights: Float64Array;
 }
 
 function toMel(frequency: number): number {
@@ -34,19 +37,16 @@ function warpFrequency(frequency: number, warp: number): number {
   return knee / warp + ((frequency - knee) * (NYQUIST_FREQUENCY - knee / warp)) / (NYQUIST_FREQUENCY - knee);
 }
 
-function createMelFilters(warp: number): MelFilter[] {
+function createMelFilters(warp: number): MelFilters {
   const melStep = (toMel(NYQUIST_FREQUENCY) - toMel(LOW_FREQUENCY)) / (MEL_BIN_COUNT + 1);
-  const binMels = Array.from({ length: SPECTRUM_SIZE }, (_, bin) =>
-    toMel(warpFrequency((bin * SAMPLE_RATE) / FFT_SIZE, warp)),
-  );
-  return Array.from({ length: MEL_BIN_COUNT }, (_, index) => {
-    const centerMel = toMel(LOW_FREQUENCY) + (index + 1) * melStep;
-    const weights = binMels.map((mel) => 1 - Math.abs(mel - centerMel) / melStep);
-    return {
-      firstBin: weights.findIndex((weight) => weight > 0),
-      weights: Float64Array.from(weights.filter((weight) => weight > 0)),
-    };
+  const positions = Float64Array.from({ length: SPECTRUM_SIZE }, (_, bin) => {
+    const mel = toMel(warpFrequency((bin * SAMPLE_RATE) / FFT_SIZE, warp));
+    return Math.max(0, (mel - toMel(LOW_FREQUENCY)) / melStep);
   });
+  return {
+    lowerFilters: Uint8Array.from(positions, Math.floor),
+    upperWeights: positions.map((position) => position % 1),
+  };
 }
 
 /** Returns `MEL_BIN_COUNT` log energies per frame. `warp` above 1 lowers the formants of a child's voice. */
@@ -56,16 +56,14 @@ export function computeFilterbank(samples: Float32Array, frameShift: number, war
   const features = new Float32Array(frameCount * MEL_BIN_COUNT);
   const windowed = new Float64Array(FFT_SIZE);
   const power = new Float64Array(SPECTRUM_SIZE);
+  const energies = new Float64Array(MEL_BIN_COUNT + 2);
 
   for (let frame = 0; frame < frameCount; frame++) {
     windowFrame(samples, frame * frameShift, windowed);
     computePowerSpectrum(windowed, power);
+    applyMelFilters(power, filters, energies);
     for (let index = 0; index < MEL_BIN_COUNT; index++) {
-      const { firstBin, weights } = filters[index]!;
-      let energy = 0;
-      for (let offset = 0; offset < weights.length; offset++)
-        energy += weights[offset]! * power[firstBin + offset]!;
-      features[frame * MEL_BIN_COUNT + index] = Math.log(Math.max(energy, MIN_ENERGY));
+      features[frame * MEL_BIN_COUNT + index] = Math.log(energies[index + 1]! + MIN_ENERGY);
     }
   }
   return features;
@@ -82,4 +80,18 @@ function windowFrame(samples: Float32Array, start: number, output: Float64Array)
     previous = current;
   }
   output.fill(0, FRAME_LENGTH);
+}
+
+function applyMelFilters(
+  power: Float64Array,
+  { lowerFilters, upperWeights }: MelFilters,
+  energies: Float64Array,
+): void {
+  energies.fill(0);
+  for (let bin = 0; bin < power.length; bin++) {
+    const filter = lowerFilters[bin]!;
+    const upperEnergy = upperWeights[bin]! * power[bin]!;
+    energies[filter]! += power[bin]! - upperEnergy;
+    energies[filter + 1]! += upperEnergy;
+  }
 }

@@ -14,6 +14,8 @@ export interface RecognizedSpeech {
   signalToNoiseDb: number;
   /** In time order. */
   observations: Observation[];
+  /** How many recognition passes were averaged. */
+  passCount: number;
   inventory: SyllableInventory;
 }
 
@@ -73,6 +75,7 @@ export async function recognizeSpeech(model: AcousticModel, recording: Recording
     speechIntervals: recording.speechIntervals,
     signalToNoiseDb: estimateSignalToNoiseDb(recording.samples),
     observations,
+    passCount,
     inventory: model.inventory,
   };
 }

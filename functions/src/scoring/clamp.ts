@@ -1,0 +1,5 @@
+import type { Range } from '../../../src/domain/limits';
+
+export function clamp(value: number, { min, max }: Range): number {
+  return Math.min(Math.max(value, min), max);
+}
