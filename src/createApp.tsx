@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { SessionGate } from './app/SessionGate';
 import { AppFrame } from './components/ui/AppFrame';
 import { RecoveryScreen } from './components/ui/RecoveryScreen';
+import { resetLocation } from './device/links';
 import { startNetworkMonitor } from './device/network';
 import { initializeFirebase, type FirebaseSettings } from './firebase/app';
 import { initializeI18n } from './i18n';
@@ -34,6 +35,7 @@ export function createApp({ firebase, overlay, ...config }: AppOptions): Compone
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <AppFrame>
           <ErrorBoundary
+            onReset={resetLocation}
             fallbackRender={({ resetErrorBoundary }) => <RecoveryScreen onRetry={resetErrorBoundary} />}
           >
             <SessionGate />

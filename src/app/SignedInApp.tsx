@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { FlowerCelebration } from '../components/reports/FlowerCelebration';
+import { BrandBackdrop } from '../components/ui/BrandBackdrop';
+import { Card } from '../components/ui/Card';
 import { ErrorState } from '../components/ui/ErrorState';
-import { Screen } from '../components/ui/Screen';
 import { UiProvider } from '../components/ui/UiProvider';
 import { AccountContext } from '../hooks/useAccount';
 import { useFamilyBackgroundWork } from '../hooks/useFamilyBackgroundWork';
@@ -21,7 +21,6 @@ function FamilyOverlay() {
 }
 
 function AccountGate({ userId }: { userId: string }) {
-  const { t } = useTranslation();
   const account = useLiveDocument('users', userId);
   const user = getLiveData(account);
   const isAccountDeleted =
@@ -35,9 +34,11 @@ function AccountGate({ userId }: { userId: string }) {
 
   if (account.status === 'failed' && !isAccountDeleted) {
     return (
-      <Screen variant="tab" title={t('common.appName')}>
-        <ErrorState error={account.error} onRetry={account.retry} />
-      </Screen>
+      <BrandBackdrop>
+        <Card>
+          <ErrorState error={account.error} onRetry={account.retry} />
+        </Card>
+      </BrandBackdrop>
     );
   }
   if (!user) return <LaunchScreen />;

@@ -7,5 +7,5 @@ export async function listenForUrls(listener: (url: string) => void): Promise<vo
   if (initialUrl) listener(initialUrl);
 }
 
-/** A phone keeps no location between sessions, so there is nothing to reset. */
+/** A phone has no address bar, so there is nothing to reset. */
 export function resetLocation(): void {}

@@ -3,7 +3,7 @@ export async function listenForUrls(listener: (url: string) => void): Promise<vo
   listener(window.location.href);
 }
 
-/** Clears the screen path from the address bar, so that the next account starts on its home screen. */
+/** Clears the screen path from the address bar, so that the next navigator starts on the home screen. */
 export function resetLocation(): void {
   window.history.replaceState(null, '', '/');
 }

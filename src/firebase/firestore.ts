@@ -10,6 +10,7 @@ import {
 import { getFirebase } from './app';
 
 let firestore: Firestore | undefined;
+let pendingRestart: Promise<void> | undefined;
 
 export function getFirestoreClient(): Firestore {
   if (firestore) return firestore;
@@ -23,8 +24,14 @@ export function getFirestoreClient(): Firestore {
   return firestore;
 }
 
-/** Drops the current connection and opens a new one at once, skipping the SDK's reconnection back-off. */
-export async function restartFirestoreConnection(): Promise<void> {
-  await disableNetwork(getFirestoreClient());
-  await enableNetwork(getFirestoreClient());
+/**
+ * Drops the current connection and opens a new one at once, skipping the SDK's reconnection back-off.
+ * Concurrent calls share one restart.
+ */
+export function restartFirestoreConnection(): Promise<void> {
+  pendingRestart ??= disableNetwork(getFirestoreClient()).then(() => {
+    pendingRestart = undefined;
+    return enableNetwork(getFirestoreClient());
+  });
+  return pendingRestart;
 }

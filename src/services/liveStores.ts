@@ -27,6 +27,11 @@ function createSharedStore<T>(key: string, listen: ListenFunction<T>): LiveStore
   let subscriberCount = 0;
   let idleTimer: ReturnType<typeof setTimeout> | undefined;
 
+  function retry(): void {
+    void restartFirestoreConnection();
+    startListener();
+  }
+
   function startListener(): void {
     stopListener(key);
     const stopMirroredListener = startMirroredListener({

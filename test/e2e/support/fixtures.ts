@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { test as base, chromium, expect, type Page } from '@playwright/test';
+import { test as base, chromium, expect, type BrowserContext, type Page } from '@playwright/test';
 
 import type { Account } from '../../../dev/seed/accounts';
 import { getLaunchOptions, PHONE_CONTEXT } from './browser';
@@ -17,6 +17,8 @@ export interface OpenAppOptions {
   width?: number;
   /** Motion is reduced unless this is set. */
   animate?: boolean;
+  /** For a test that provokes a crash. Otherwise a console error fails the test. */
+  allowConsoleErrors?: boolean;
 }
 
 /** Opens the app on a new device: a browser context of its own. */
@@ -25,12 +27,31 @@ export type OpenApp = (options?: OpenAppOptions) => Promise<Page>;
 /** Chromium's own log line for a refused or interrupted request. The app cannot suppress it. */
 const NETWORK_LOG_LINE = /^Failed to load resource/;
 
+function collectConsoleErrors(context: BrowserContext, consoleErrors: string[]): void {
+  context.on('weberror', (webError) =>
+    consoleErrors.push(webError.error().stack ?? webError.error().message),
+  );
+  context.on('console', (message) => {
+    if (message.type() === 'error' && !NETWORK_LOG_LINE.test(message.text()))
+      consoleErrors.push(message.text());
+  });
+}
+
 export const test = base.extend<{ openApp: OpenApp }>({
   openApp: async ({ browser: sharedBrowser }, provide) => {
     const cleanupSteps: (() => Promise<unknown>)[] = [];
     const consoleErrors: string[] = [];
 
-    await provide(async ({ account, path = '/', language = 'en', microphone, width, animate } = {}) => {
+    await provide(async (options = {}) => {
+      const {
+        account,
+        path = '/',
+        language = 'en',
+        microphone,
+        width,
+        animate,
+        allowConsoleErrors,
+      } = options;
       const browser = microphone ? await chromium.launch(getLaunchOptions(microphone)) : sharedBrowser;
       const context = await browser.newContext({
         ...PHONE_CONTEXT,
@@ -47,13 +68,7 @@ export const test = base.extend<{ openApp: OpenApp }>({
       cleanupSteps.push(() => context.close(), trackFirestoreChannels(context));
       if (browser !== sharedBrowser) cleanupSteps.push(() => browser.close());
 
-      context.on('weberror', (webError) =>
-        consoleErrors.push(webError.error().stack ?? webError.error().message),
-      );
-      context.on('console', (message) => {
-        if (message.type() === 'error' && !NETWORK_LOG_LINE.test(message.text()))
-          consoleErrors.push(message.text());
-      });
+      if (!allowConsoleErrors) collectConsoleErrors(context, consoleErrors);
       // Against a development server, Fast Refresh would reload the page in the middle of a test.
       await context.routeWebSocket(/\/(hot|message|expo-dev-plugins)/, () => {});
 
