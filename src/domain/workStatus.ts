@@ -9,7 +9,8 @@ export type LocalWorkStatus =
   { kind: 'draft' | 'saved' | 'uploading' } | { kind: 'refused'; code: ErrorCode };
 
 export type WorkStatus =
-  LocalWorkStatus | { kind: 'todo' | 'missed' | 'scoring' | 'delayed' | 'needsTeacher' | 'scored' };
+  | LocalWorkStatus
+  | { kind: 'todo' | 'missed' | 'scoring' | 'delayed' | 'needsTeacher' | 'provisional' | 'scored' };
 
 export interface LocalWork {
   state: 'draft' | 'queued' | 'refused';

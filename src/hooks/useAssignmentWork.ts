@@ -1,5 +1,6 @@
 import { belongsToAssignment, type Assignment } from '../domain/assignments';
 import { findCountedReport } from '../domain/reports';
+import { isProvisionalScore } from '../domain/results';
 import { getTaskStatus } from '../domain/taskSchedule';
 import type { EpochMs } from '../domain/time';
 import {
@@ -69,15 +70,20 @@ export function useAssignmentWork(assignment: Assignment, now: EpochMs): Assignm
     ? { record, status: getLocalWorkStatus(record, record.id === sendingId, task.revision) }
     : null;
   const blocker = findSubmitBlocker(task, attemptCount, now);
+  const report = findCountedReport(getLiveData(reports) ?? []);
+  const latestStatus = getServerWorkStatus(
+    latestSubmission,
+    attemptCount,
+    getTaskStatus(task, now) === 'ended',
+  );
+  const isProvisional = latestStatus.kind === 'scored' && report !== null && isProvisionalScore(report, now);
+  const serverStatus: WorkStatus = isProvisional ? { kind: 'provisional' } : latestStatus;
 
   return {
     local,
-    serverStatus:
-      liveSubmissions.status === 'loading'
-        ? null
-        : getServerWorkStatus(latestSubmission, attemptCount, getTaskStatus(task, now) === 'ended'),
+    serverStatus: liveSubmissions.status === 'loading' ? null : serverStatus,
     attemptCount,
-    score: findCountedReport(getLiveData(reports) ?? [])?.finalScore ?? null,
+    score: report?.finalScore ?? null,
     hasFlower: Boolean(getLiveData(flowers)?.length),
     blocker,
     isEditable: blocker === null && (local === null || local.status.kind === 'draft'),

@@ -82,7 +82,7 @@ describe('drafts', () => {
     await submitTake(app, 'take');
     phone.server.refusalCode = null;
     const [refusedRecord] = await app.listRecords();
-    await app.restoreDraft(refusedRecord as SubmissionRecord, 2);
+    await app.restoreDraft(refusedRecord as SubmissionRecord, { ...ASSIGNMENT.task, revision: 2 });
     await submitDrafts(app);
     expect(phone.server.submissions).toMatchObject([{ taskRevision: 2, contents: ['take'] }]);
   });

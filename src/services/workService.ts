@@ -2,6 +2,7 @@ import { describeFile, storeFile } from '../device/files';
 import { createRequestId } from '../device/ids';
 import { isOnline } from '../device/network';
 import { belongsToAssignment, getWorkOwnership, type Assignment } from '../domain/assignments';
+import type { Task } from '../domain/entities';
 import { findTakeDefect, type Take, type TakeDefect } from '../domain/takes';
 import { reportTake } from './progressService';
 import { RECORD_VERSION, type LogRecord, type SubmissionRecord, type WorkRecord } from './queue/schema';
@@ -102,13 +103,14 @@ export async function enqueueLog(assignment: Assignment, log: LogInput): Promise
   void syncQueue();
 }
 
-/** Turns work made for an earlier revision of its task into a draft for `taskRevision`. */
-export function restoreDraft(record: SubmissionRecord, taskRevision: number): Promise<void> {
+/** Turns work made for an earlier revision of `task` into a draft for the current revision. */
+export function restoreDraft(record: SubmissionRecord, task: Task): Promise<void> {
   return updateExistingRecord(record, (current) => ({
     ...current,
     state: 'draft',
     refusalCode: null,
-    taskRevision,
+    taskRevision: task.revision,
+    taskTitle: task.title,
   }));
 }
 

@@ -91,6 +91,7 @@ test.describe('whole-book reading', { tag: '@book' }, () => {
     expect(relevance).toBeGreaterThanOrEqual(75);
 
     await getButton(page, 'Keep logging').click();
+    await expect(getButton(page, /View report/)).toContainText('Provisional');
     await getButton(page, 'Log today').click();
     await expect.poll(readReport).toMatchObject({ aiScore: Math.round((2 / 5) * 60 + relevance * 0.4) });
   });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Task } from '../../domain/entities';
 import type { LocalWorkStatus } from '../../domain/workStatus';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSnackbarAction } from '../../hooks/useSnackbarAction';
@@ -15,14 +16,14 @@ import { IconTile } from '../ui/IconTile';
 import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 import { RecordPreview } from './RecordPreview';
-import { formatRefusal, STATUS_APPEARANCES } from './statusAppearance';
+import { formatRefusal, getStatusAppearance } from './statusAppearance';
 import { useDiscardRecord } from './useDiscardRecord';
 
 interface LocalWorkCardProps {
   record: SubmissionRecord;
   status: LocalWorkStatus;
-  /** The task's current revision, if it accepts another attempt. */
-  openRevision?: number;
+  /** The task, if it accepts another attempt. */
+  openTask?: Task;
 }
 
 function useStatusMessage(record: SubmissionRecord, status: LocalWorkStatus): string {
@@ -37,15 +38,15 @@ function useStatusMessage(record: SubmissionRecord, status: LocalWorkStatus): st
 }
 
 /** An attempt that exists only on this phone and cannot be edited: its state, its content and what to do next. */
-export function LocalWorkCard({ record, status, openRevision }: LocalWorkCardProps) {
+export function LocalWorkCard({ record, status, openTask }: LocalWorkCardProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const message = useStatusMessage(record, status);
   const discard = useDiscardRecord(record);
   const restore = useSnackbarAction(restoreDraft);
 
-  const { labelKey, icon, tone } = STATUS_APPEARANCES[status.kind];
-  const canRedo = status.kind === 'refused' && openRevision !== undefined;
+  const { labelKey, icon, tone } = getStatusAppearance(status);
+  const canRedo = status.kind === 'refused' && openTask !== undefined;
   return (
     <Card>
       <View role="status" aria-live="polite" style={styles.summary}>
@@ -80,7 +81,7 @@ export function LocalWorkCard({ record, status, openRevision }: LocalWorkCardPro
               variant="text"
               size="small"
               label={t('work.queue.keep')}
-              onPress={() => restore.run(record, openRevision)}
+              onPress={() => restore.run(record, openTask)}
             />
           )}
         </>

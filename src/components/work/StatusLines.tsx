@@ -7,7 +7,7 @@ import { layout } from '../../theme/layout';
 import { colors, space } from '../../theme/tokens';
 import { Badge } from '../ui/Badge';
 import { Text } from '../ui/Text';
-import { formatRefusal, STATUS_APPEARANCES } from './statusAppearance';
+import { formatRefusal, getStatusAppearance } from './statusAppearance';
 
 interface StatusLinesProps {
   status: WorkStatus | null;
@@ -18,7 +18,7 @@ interface StatusLinesProps {
 /** A row's status badge, followed by the reason when the work was refused. */
 export function StatusLines({ status, children }: StatusLinesProps) {
   const { t } = useTranslation();
-  const appearance = status && STATUS_APPEARANCES[status.kind];
+  const appearance = status && getStatusAppearance(status);
   return (
     <>
       <View style={[layout.wrap, styles.badges]}>
@@ -26,7 +26,7 @@ export function StatusLines({ status, children }: StatusLinesProps) {
         {children}
       </View>
       {status?.kind === 'refused' && (
-        <Text variant="small" color={colors.danger}>
+        <Text variant="small" color={colors.textOnTint}>
           {formatRefusal(status.code)}
         </Text>
       )}

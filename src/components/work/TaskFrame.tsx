@@ -68,7 +68,7 @@ export function TaskFrame({
       }
     >
       <TaskSummary assignment={assignment} work={work} now={now} />
-      {hasLockedWork && <LocalWorkCard {...local} openRevision={blocker ? undefined : task.revision} />}
+      {hasLockedWork && <LocalWorkCard {...local} openTask={blocker ? undefined : task} />}
       {isMicrophoneDenied && (
         <PermissionNotice permission="microphone" onRetry={recorder.microphone.requestAccess} />
       )}

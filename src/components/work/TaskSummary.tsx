@@ -13,7 +13,7 @@ import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { TaskStatusBadge } from '../ui/TaskStatusBadge';
 import { TASK_TYPE_ICONS } from '../ui/TaskTypeIcon';
-import { STATUS_APPEARANCES } from './statusAppearance';
+import { getStatusAppearance } from './statusAppearance';
 import type { TaskViewProps } from './taskViewProps';
 import { WorkScore } from './WorkScore';
 
@@ -21,7 +21,7 @@ function LatestAttemptRow({ assignment: { task, student }, work }: Omit<TaskView
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (work.attemptCount === 0 || !work.serverStatus) return null;
-  const { labelKey, icon, tone } = STATUS_APPEARANCES[work.serverStatus.kind];
+  const { labelKey, icon, tone } = getStatusAppearance(work.serverStatus);
   return (
     <ListRow
       title={t('work.task.viewReport')}

@@ -47,6 +47,7 @@ export const work: Translation<typeof source> = {
     needsTeacher: 'With the teacher',
     scored: 'Scored',
     refused: 'Not accepted',
+    revised: 'Task changed',
   },
   task: {
     fallbackTitle: 'Task',

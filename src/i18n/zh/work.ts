@@ -42,6 +42,7 @@ export const work = {
     needsTeacher: '等老师批改',
     scored: '已评分',
     refused: '没交成功',
+    revised: '任务有改动',
   },
   task: {
     fallbackTitle: '任务',
