@@ -1,7 +1,6 @@
-import { findSpokenIndex, getCharacterSpan, getClauseSpan, getRangeSpan } from './audioSpans';
+import { findSpokenIndex, getCharacterSpan, getRangeSpan } from './audioSpans';
 
-const TEXT = '人之初，性本善。';
-/** A pause follows the first clause. */
+/** A pause follows the third character. */
 const TIMING = { startOffsetsMs: [100, 600, 1100, 5000, 5500, 6000], durationMs: 6400 };
 
 describe('getRangeSpan', () => {
@@ -26,12 +25,6 @@ describe('getRangeSpan', () => {
 describe('getCharacterSpan', () => {
   it('includes one character on each side', () => {
     expect(getCharacterSpan(TIMING, 4)).toEqual(getRangeSpan(TIMING, 3, 5));
-  });
-});
-
-describe('getClauseSpan', () => {
-  it('covers the clause that holds the character', () => {
-    expect(getClauseSpan(TEXT, TIMING, 3)).toEqual({ startMs: 4750, endMs: 6400 });
   });
 });
 

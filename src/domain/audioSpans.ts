@@ -1,5 +1,4 @@
 import type { ReadingEvidence } from './entities';
-import { listClauses } from './textLayout';
 
 /** The model reports a character slightly after its sound begins. */
 const LEAD_IN_MS = 250;
@@ -30,12 +29,6 @@ export function getRangeSpan(timing: Timing, firstIndex: number, lastIndex: numb
 export function getCharacterSpan(timing: Timing, index: number): AudioSpan {
   const lastIndex = Math.min(timing.startOffsetsMs.length - 1, index + CONTEXT_CHARACTER_COUNT);
   return getRangeSpan(timing, Math.max(0, index - CONTEXT_CHARACTER_COUNT), lastIndex);
-}
-
-/** Returns the audio of the clause of `text` that contains the character at `index`. */
-export function getClauseSpan(text: string, timing: Timing, index: number): AudioSpan {
-  const clause = listClauses(text).find(({ lastIndex }) => index <= lastIndex);
-  return getRangeSpan(timing, clause?.firstIndex ?? index, clause?.lastIndex ?? index);
 }
 
 /** Returns the index of the character being spoken at `positionMs`, or null during a silence. */

@@ -141,6 +141,16 @@ test.describe('Submission review', { tag: '@live' }, () => {
     await expect(page.getByText('Up 28 points')).toBeVisible();
   });
 
+  test('going back asks before it discards an unsaved review', async ({ openApp }) => {
+    const { page } = await openReview(openApp, {});
+    await getScoreField(page).fill('90');
+
+    await getButton(page, 'Back').click();
+    await getButton(page, 'Keep editing').click();
+
+    await expect(getScoreField(page)).toHaveValue('90');
+  });
+
   test('a save that fails offline keeps what was typed', async ({ openApp }) => {
     const { page } = await openReview(openApp, {});
     await getCommentField(page).fill('读得真好');

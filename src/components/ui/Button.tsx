@@ -13,7 +13,6 @@ const LABEL_COLORS = {
   text: colors.primary,
   danger: colors.onPrimary,
   dangerText: colors.danger,
-  inverse: colors.primary,
 };
 
 export interface ButtonProps {
@@ -80,6 +79,5 @@ const styles = StyleSheet.create({
   text: { paddingHorizontal: space.md },
   danger: { backgroundColor: colors.danger },
   dangerText: { paddingHorizontal: space.md },
-  inverse: { backgroundColor: colors.card },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
@@ -38,11 +38,14 @@ export function ScreenHeader({
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const route = useRoute();
+  // `navigation.canGoBack()` is false during the first render of a screen that a link opened.
+  const isFirstRoute = useNavigationState((state) => state.routes[0]?.key === route.key);
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
 
   const isTab = variant === 'tab';
-  const hasBackButton = onBack !== undefined || (!isTab && navigation.canGoBack());
+  const hasBackButton = onBack !== undefined || (!isTab && !isFirstRoute);
   const classSurface = classColor && classTints[classColor].surface;
   const color = classSurface ? colors.text : colors.onPrimary;
 
