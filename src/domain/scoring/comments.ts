@@ -77,14 +77,13 @@ export function composeRetellingComment(
   { relevance, heardTerms }: RetellingEvidence,
   previousSubScores: PartialSubScores | null,
 ): string {
-  if (heardTerms.length === 0) {
-    return '谢谢你开口讲给我们听！这次还没听到书里的人物和事情，试着说说：书里有谁，发生了什么？';
-  }
+  const strength =
+    heardTerms.length > 0 ? `你讲到了书里的${quoteItems(heardTerms)}！` : '谢谢你开口讲给我们听！';
   const isThorough = ['excellent', 'good'].includes(getScoreBand(relevance));
-  const feedback = isThorough
-    ? '书里的内容记住了不少！下次再说说你最喜欢哪一段，为什么。'
-    : '开了个好头！再翻一翻这几章，按顺序多讲几件事吧。';
-  return `你讲到了${quoteItems(heardTerms)}，${feedback}${describeImprovement({ relevance }, previousSubScores)}`;
+  const practice = isThorough
+    ? '下次再说说你最喜欢哪一段，为什么喜欢。'
+    : '再翻一翻这几章，试着按顺序多讲一些：书里有谁，发生了什么？';
+  return strength + practice + describeImprovement({ relevance }, previousSubScores);
 }
 
 function describeReadingStrength(

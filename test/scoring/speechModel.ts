@@ -1,0 +1,1 @@
+export const describeWithSpeechModel = process.env.SPEECH_MODEL_DIR ? describe : describe.skip;
