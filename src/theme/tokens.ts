@@ -5,6 +5,7 @@ export const colors = {
   primary: '#008154',
   primaryTint: '#ECFDF5',
   onPrimary: '#FFFFFF',
+  sprout: '#10B074',
   leaf: '#6EE7B7',
   page: '#F8FAFC',
   /** Shown on either side of the app column in a wide window. */

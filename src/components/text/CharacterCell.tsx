@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { colors, MIN_TARGET_SIZE, radii, solidTint } from '../../theme/tokens';
+import { colors, MIN_TARGET_SIZE, radii, solidTint, space } from '../../theme/tokens';
 import { textVariants } from '../../theme/typography';
 import { Text } from '../ui/Text';
 import type { CharacterMark } from './characterMark';
@@ -32,7 +32,7 @@ function getReadingStyle(reading: string, cellWidth: number) {
     lineHeight,
     height: lineHeight,
     width: naturalWidth + fontSize,
-    transform: [{ scaleX: Math.min(1, (cellWidth - 2) / naturalWidth) }],
+    transform: [{ scaleX: Math.min(1, (cellWidth - space.xs) / naturalWidth) }],
   };
 }
 

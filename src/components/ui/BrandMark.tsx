@@ -1,39 +1,32 @@
 import { View } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { BRAND_MARK_STROKE_WIDTH, brandMarkPaths } from '../../theme/brandMark';
-import { layout } from '../../theme/layout';
+import { BRAND_MARK_DISC_RADIUS, BRAND_MARK_STROKE_WIDTH, brandMarkPaths } from '../../theme/brandMark';
 import { colors } from '../../theme/tokens';
 
-const HALO_SCALE = 1.5;
+const HALO_RADIUS = 80;
 
 interface BrandMarkProps {
+  /** The size of the mark alone. A halo adds to it. */
   size?: number;
-  /** Draws the mark in light colours inside a translucent circle, for use on the brand gradient. */
+  /** Sets the mark on a disc inside a translucent ring, for use on the brand gradient. */
   halo?: boolean;
 }
 
 export function BrandMark({ size = 80, halo = false }: BrandMarkProps) {
-  const inkColor = halo ? colors.onPrimary : colors.text;
-  const boxSize = halo ? size * HALO_SCALE : size;
+  const extent = halo ? 2 * HALO_RADIUS : 100;
+  const origin = 50 - extent / 2;
+  const svgSize = (size * extent) / 100;
   return (
-    <View
-      aria-hidden
-      style={[
-        layout.centered,
-        { width: boxSize, height: boxSize },
-        halo && { borderRadius: boxSize / 2, backgroundColor: colors.halo },
-      ]}
-    >
-      <Svg width={size} height={size} viewBox="0 0 100 100">
-        <Path d={brandMarkPaths.drop} fill={inkColor} />
-        <G fill={halo ? colors.leaf : colors.primary}>
-          <Path d={brandMarkPaths.leftLeaf} />
-          <Path d={brandMarkPaths.rightLeaf} />
-        </G>
+    <View aria-hidden>
+      <Svg width={svgSize} height={svgSize} viewBox={`${origin} ${origin} ${extent} ${extent}`}>
+        {halo && <Circle cx={50} cy={50} r={HALO_RADIUS} fill={colors.halo} />}
+        {halo && <Circle cx={50} cy={50} r={BRAND_MARK_DISC_RADIUS} fill={colors.paper} />}
+        <Path d={brandMarkPaths.leaves} fill={colors.sprout} />
+        <Path d={brandMarkPaths.drop} fill={colors.text} />
         <G fill="none" strokeWidth={BRAND_MARK_STROKE_WIDTH} strokeLinecap="round">
-          <Path d={brandMarkPaths.stem} stroke={inkColor} />
-          <Path d={brandMarkPaths.glint} stroke={halo ? colors.primary : colors.onPrimary} />
+          <Path d={brandMarkPaths.stem} stroke={colors.text} />
+          <Path d={brandMarkPaths.glint} stroke={colors.paper} />
         </G>
       </Svg>
     </View>
