@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import type { Task } from '../../src/domain/entities';
-import { createClassWithTask, downloadCsvLines } from './liveSupport';
+import { createClassWithTask, downloadCsvLines } from './support/liveSteps';
 import { seedAttempt } from './support/attempts';
 import { backend, listDocuments, readPushes, type Family } from './support/data';
 import { expect, expectNoSeriousAxeViolations, test } from './support/fixtures';
+import { disconnectPage } from './support/offline';
 
 async function chooseTaskAction(page: Page, name: string) {
   await page.getByRole('button', { name: 'Task actions' }).click();
@@ -34,7 +35,7 @@ test.describe("the teacher's actions on a task", { tag: '@live' }, () => {
     const page = await openApp({ account: teacher, path });
 
     await page.getByRole('switch', { name: 'Flower for 安琪' }).click();
-    await page.getByRole('button', { name: 'Flowers for 2 excellent pupils' }).click();
+    await page.getByRole('button', { name: 'Flowers for 2 excellent' }).click();
     await expect(page.getByRole('switch', { checked: true })).toHaveCount(3);
 
     await page.getByRole('button', { name: 'Undo' }).click();
@@ -76,8 +77,8 @@ test.describe("the teacher's actions on a task", { tag: '@live' }, () => {
     const page = await openApp({ account: teacher, path });
     const flowerToggle = page.getByRole('switch', { name: 'Flower for 安琪' });
     await expect(flowerToggle).toBeVisible();
-    await page.context().setOffline(true);
-    await expect(page.getByText('Offline.')).toBeVisible();
+    await disconnectPage(page);
+    await expect(page.getByText(/^As of/)).toBeVisible();
 
     await flowerToggle.click();
     await expect(page.getByText('This step must wait until you are connected')).toBeVisible();

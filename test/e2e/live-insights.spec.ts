@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS } from '../../src/domain/durations';
 import { getSubmissionId } from '../../src/domain/entities';
 import { ACTIVITY_TIMEOUT_MS } from '../../src/domain/statistics/board';
 import { toDateKey } from '../../src/domain/time';
-import { createClassWithTask, getRows, publishEndedTask, seedProgress } from './liveSupport';
+import { createClassWithTask, getRows, publishEndedTask, seedProgress } from './support/liveSteps';
 import { CHARACTER_DURATION_MS, seedAttempt } from './support/attempts';
 import { backend, buildBookContent, buildHandwritingContent, listDocuments } from './support/data';
 import { expect, expectNoSeriousAxeViolations, test } from './support/fixtures';

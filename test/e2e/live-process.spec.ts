@@ -3,7 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/durations';
 import { getSubmissionId } from '../../src/domain/entities';
 import { fromShanghaiClock } from '../../src/domain/time';
-import { createClassWithTask, downloadCsvLines, getRows, seedProgress, STUDENT_NAMES } from './liveSupport';
+import {
+  createClassWithTask,
+  downloadCsvLines,
+  getRows,
+  seedProgress,
+  STUDENT_NAMES,
+} from './support/liveSteps';
 import { seedAttempt } from './support/attempts';
 import {
   backend,
@@ -115,10 +121,7 @@ test.describe('the learning process', { tag: '@live' }, () => {
     const page = await openApp({ account: teacher, path: statisticsPath });
 
     await expect(page.getByRole('img', { name: 'Completion: 9/1 100%, 9/2 50%' })).toBeVisible();
-    await expect(getRows(page, 'task-totals-row')).toHaveText([
-      /第二课.*50% complete90/,
-      /第一课.*100% complete70/,
-    ]);
+    await expect(getRows(page, 'task-totals-row')).toHaveText([/第二课.*50% done90/, /第一课.*100% done70/]);
     await expect(page.getByRole('group', { name: 'Most improved' }).getByRole('button')).toHaveText([
       /安琪Average 60 → 90/,
     ]);

@@ -1,5 +1,5 @@
 import { DAY_MS } from '../../src/domain/durations';
-import { createClassWithTask, getRows, publishEndedTask, seedProgress } from './liveSupport';
+import { createClassWithTask, getRows, publishEndedTask, seedProgress } from './support/liveSteps';
 import { seedAttempt } from './support/attempts';
 import {
   backend,
@@ -10,6 +10,7 @@ import {
   publishTasks,
 } from './support/data';
 import { expect, expectNoSeriousAxeViolations, test } from './support/fixtures';
+import { disconnectPage } from './support/offline';
 
 test.describe('live results', { tag: '@live' }, () => {
   test("a task row's count follows submissions and removals", async ({ openApp }) => {
@@ -60,7 +61,7 @@ test.describe('live results', { tag: '@live' }, () => {
     await expect(page.getByRole('list', { name: 'Top three' }).getByRole('listitem')).toContainText([
       '陈晨',
       '安琪',
-      'No one yet',
+      'No one',
     ]);
     await expectNoSeriousAxeViolations(page);
   });
@@ -119,7 +120,7 @@ test.describe('live results', { tag: '@live' }, () => {
     const liveBadge = page.getByText('Live', { exact: true });
     await expect(liveBadge).toBeVisible();
 
-    await page.context().setOffline(true);
+    await disconnectPage(page);
     await expect(page.getByText(/^As of \d\d:\d\d$/)).toBeVisible();
     await expect(liveBadge).toBeHidden();
     await seedAttempt(task, student);

@@ -19,7 +19,7 @@ export function Figure({ label, value, unit, color }: FigureProps) {
   const text = formatFigure(value, unit);
   return (
     <View accessible role="group" aria-label={`${label} ${text}`} style={styles.figure}>
-      <Text variant="title" color={color}>
+      <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={1.2} color={color}>
         {text}
       </Text>
       <Text variant="caption" secondary centered>

@@ -23,7 +23,13 @@ export function TopScorers({ works }: { works: readonly ScoredWork[] }) {
             </Text>
           </View>
           <View style={layout.shrink}>
-            <Text variant="caption" bold numberOfLines={1}>
+            <Text
+              variant="caption"
+              bold={index < works.length}
+              secondary={index >= works.length}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
               {works[index]?.student.name ?? t('live.header.vacant')}
             </Text>
             <Text variant="caption" secondary>

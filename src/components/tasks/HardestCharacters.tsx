@@ -27,7 +27,7 @@ export function HardestCharacters({ cells, pinyin, judgedCount, onSelect }: Hard
             onPress={() => onSelect(index)}
             style={[styles.tile, { backgroundColor: background }]}
           >
-            <Text variant="small" kai numberOfLines={1} color={foreground}>
+            <Text variant="small" kai numberOfLines={1} adjustsFontSizeToFit color={foreground}>
               {pinyin[index]}
             </Text>
             <Text variant="display" kai color={foreground}>

@@ -14,7 +14,7 @@ import { layout } from '../../theme/layout';
 import { colors, radii, space } from '../../theme/tokens';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { Text, type TextProps } from '../ui/Text';
 
 const PREVIEW_CHARACTER_COUNT = 3;
 
@@ -40,25 +40,25 @@ export function InsightLinks({ task, summary, now }: InsightLinksProps) {
         label={t(task.type === 'handwriting' ? 'live.entries.lookFirst' : 'live.entries.listenFirst')}
         onPress={() => navigation.navigate('TaskInsights', { taskId, view: 'priority' })}
       >
-        <Text variant="title" color={priorityCount > 0 ? colors.warning : colors.textSecondary}>
+        <TileValue color={priorityCount > 0 ? colors.warning : colors.textSecondary}>
           {priorityCount}
-        </Text>
+        </TileValue>
       </InsightTile>
       {task.type === 'book_reading' ? (
         <InsightTile
           label={t('live.entries.loggedToday')}
           onPress={() => navigation.navigate('TaskInsights', { taskId, view: 'logs' })}
         >
-          <Text variant="title">{countLoggedOn(summary, toDateKey(now))}</Text>
+          <TileValue>{countLoggedOn(summary, toDateKey(now))}</TileValue>
         </InsightTile>
       ) : (
         <InsightTile
           label={t('live.entries.reteach')}
           onPress={() => navigation.navigate('TaskInsights', { taskId, view: 'characters' })}
         >
-          <Text variant="title" kai numberOfLines={1} style={styles.characters}>
+          <TileValue kai style={styles.characters}>
             {listCharactersToReteach(task, summary.scored, PREVIEW_CHARACTER_COUNT).join('') || '–'}
-          </Text>
+          </TileValue>
         </InsightTile>
       )}
       <InsightTile
@@ -66,14 +66,15 @@ export function InsightLinks({ task, summary, now }: InsightLinksProps) {
         onPress={() => navigation.navigate('TaskInsights', { taskId, view: 'board' })}
       >
         <Icon name="grid" size={22} color={colors.info} />
-        {practisingCount > 0 && (
-          <Text variant="title" color={colors.info}>
-            {practisingCount}
-          </Text>
-        )}
+        {practisingCount > 0 && <TileValue color={colors.info}>{practisingCount}</TileValue>}
       </InsightTile>
     </View>
   );
+}
+
+/** Already large, and three characters fill a tile on a narrow screen, so it barely scales with the text size. */
+function TileValue(props: TextProps) {
+  return <Text {...props} variant="title" numberOfLines={1} maxFontSizeMultiplier={1.05} />;
 }
 
 interface InsightTileProps {

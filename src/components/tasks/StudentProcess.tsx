@@ -35,7 +35,7 @@ export function StudentProcess({ taskId, work, reminders }: StudentProcessProps)
       <ListRow
         title={student.name}
         leading={<StudentAvatar student={student} />}
-        trailing={countedReport && <ScoreBadge showBand score={countedReport.finalScore} />}
+        trailing={countedReport && <ScoreBadge score={countedReport.finalScore} />}
         action={
           isSubmittedWork(work) && (
             <FlowerToggle key={student.id} taskId={taskId} student={student} hasFlower={flower !== null} />

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { tones } from '../../theme/tokens';
 import { Badge } from '../ui/Badge';
 import { WORK_STATE_STYLES, type WorkState } from './workStates';
 
@@ -11,5 +12,12 @@ interface WorkStateBadgeProps {
 export function WorkStateBadge({ state, count }: WorkStateBadgeProps) {
   const { t } = useTranslation();
   const label = t(`live.states.${state}`);
-  return <Badge {...WORK_STATE_STYLES[state]} label={count === undefined ? label : `${label} ${count}`} />;
+  const { icon, tint } = WORK_STATE_STYLES[state];
+  return (
+    <Badge
+      icon={icon}
+      tint={count === 0 ? tones.neutral : tint}
+      label={count === undefined ? label : `${label} ${count}`}
+    />
+  );
 }

@@ -59,6 +59,12 @@ describe('buildHeatMap', () => {
     expect(buildMapFromReports(reports).judgedCount).toBe(1);
   });
 
+  it('gives an error in the only reading so far a low level', () => {
+    expect(buildMapFromReports([buildReadingReport('a', { wrongIndexes: [0] })]).cells).toMatchObject([
+      { level: 1 },
+    ]);
+  });
+
   it.each([
     [1, 0],
     [2, 1],

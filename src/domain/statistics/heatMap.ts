@@ -4,7 +4,10 @@ import { hasCharacterVerdicts, listMissedCharacters } from './missedCharacters';
 import type { ScoredWork } from './studentWork';
 
 /** The lowest share of the judged students who missed a character, for heat levels 1, 2 and 3. */
-export const HEAT_LEVEL_PERCENTS = [10, 25, 40] as const;
+const HEAT_LEVEL_PERCENTS = [10, 25, 40] as const;
+
+/** Keeps one error among the first few readings from being drawn as an error of the whole class. */
+const MIN_SAMPLE_SIZE = 8;
 
 export interface CharacterMiss {
   work: ScoredWork;
@@ -39,7 +42,7 @@ export function buildHeatMap(text: string, scored: readonly ScoredWork[]): HeatM
   }
   const cells = characters
     .filter(({ misses }) => misses.length > 0)
-    .map((cell) => ({ ...cell, level: getHeatLevel((100 * cell.misses.length) / judged.length) }))
+    .map((cell) => ({ ...cell, level: getHeatLevel(cell.misses.length, judged.length) }))
     .sort((a, b) => b.misses.length - a.misses.length || a.index - b.index);
   return { judgedCount: judged.length, cells };
 }
@@ -53,7 +56,8 @@ export function listHardestCharacters({ cells }: HeatMap, limit: number): HeatCe
   return [...hardestCells.values()].slice(0, limit);
 }
 
-function getHeatLevel(missedPercent: number): HeatCell['level'] {
+function getHeatLevel(missCount: number, judgedCount: number): HeatCell['level'] {
+  const missedPercent = (100 * missCount) / Math.max(judgedCount, MIN_SAMPLE_SIZE);
   const [low, medium, high] = HEAT_LEVEL_PERCENTS;
   if (missedPercent >= high) return 3;
   if (missedPercent >= medium) return 2;

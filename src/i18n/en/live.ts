@@ -20,7 +20,7 @@ export const live: Translation<typeof source> = {
     average: 'Average',
     band: '{{band}}: {{count}}',
     topThree: 'Top three',
-    vacant: 'No one yet',
+    vacant: 'No one',
   },
   entries: {
     listenFirst: 'Listen first',
@@ -72,8 +72,8 @@ export const live: Translation<typeof source> = {
   },
   flowers: {
     toggle: 'Flower for {{name}}',
-    giveToExcellent: 'Flowers for {{count}} excellent pupils',
-    giveToExcellent_one: 'Flower for 1 excellent pupil',
+    giveToExcellent: 'Flowers for {{count}} excellent',
+    giveToExcellent_one: 'Flower for 1 excellent',
     given: '{{count}} flowers sent',
     given_one: '1 flower sent',
   },

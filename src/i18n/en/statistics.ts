@@ -23,7 +23,7 @@ export const statistics: Translation<typeof source> = {
   withoutFlowerEmpty: 'Every pupil has had a flower in the last {{dayCount}} days.',
   tasks: 'All tasks',
   taskAverages: 'Average per task',
-  taskTotals: '{{date}} · {{completion}} complete',
+  taskTotals: '{{date}} · {{completion}} done',
   noScore: 'No score',
   removed: 'This pupil was removed from the class and is left out of its statistics.',
   recurring: {

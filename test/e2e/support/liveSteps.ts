@@ -2,16 +2,16 @@ import { readFile } from 'node:fs/promises';
 
 import type { Locator, Page } from '@playwright/test';
 
-import { buildOwnership } from '../../functions/src/database/ids';
-import { DAY_MS, HOUR_MS } from '../../src/domain/durations';
+import { buildOwnership } from '../../../functions/src/database/ids';
+import { DAY_MS, HOUR_MS } from '../../../src/domain/durations';
 import {
   getWorkId,
   type SchoolClass,
   type Student,
   type Task,
   type TaskProgress,
-} from '../../src/domain/entities';
-import { backend, buildReadingContent, createClassroom, publishTask } from './support/data';
+} from '../../../src/domain/entities';
+import { backend, buildReadingContent, createClassroom, publishTask } from './data';
 
 /** In pinyin order. */
 export const STUDENT_NAMES = ['安琪', '白雪', '陈晨', '杜若', '方圆', '高远'];
