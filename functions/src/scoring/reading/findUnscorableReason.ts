@@ -5,7 +5,7 @@ import type { RecognizedSpeech } from '../speech/recognizeSpeech';
 import type { SyllableMatch } from './matchSyllables';
 
 /** A reading with more errors than both of these is scored only if the model is confident. */
-const MAX_UNQUESTIONED_ERRORS = { count: 2, share: 0.1 };
+const MAX_UNQUESTIONED_ERRORS = { count: 2, share: 0.06 };
 /** Unrelated speech never matches this share of a text. */
 const CONCLUSIVE_CORRECT_SHARE = 0.65;
 

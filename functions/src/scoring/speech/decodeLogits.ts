@@ -1,4 +1,4 @@
-import { groupByTime, type Observation, type ObservationGroup } from './observation';
+import type { Observation, ObservationGroup } from './observation';
 import type { SyllableInventory } from './syllableInventory';
 
 /** A frame is kept down to this logit relative to the blank, because a quiet syllable often stays below it. */
@@ -46,6 +46,17 @@ function decodeFrame(logits: Float32Array, inventory: SyllableInventory, timeMs:
   const sum = nonBlankSum + Math.exp(blankLogit - maxLogit);
   for (let id = 0; id < probabilities.length; id++) probabilities[id]! /= sum;
   return { timeMs, strength: nonBlankSum / sum, probabilities };
+}
+
+/** Non-maximum suppression. Returns groups in time order, with their maxima more than `radiusMs` apart. */
+function groupByTime(observations: readonly Observation[], radiusMs: number): ObservationGroup[] {
+  const groups: ObservationGroup[] = [];
+  for (const observation of [...observations].sort((a, b) => b.strength - a.strength)) {
+    const group = groups.find((candidate) => Math.abs(candidate[0].timeMs - observation.timeMs) <= radiusMs);
+    if (group) group.push(observation);
+    else groups.push([observation]);
+  }
+  return groups.sort((a, b) => a[0].timeMs - b[0].timeMs);
 }
 
 function poolMaximum([peak, ...neighbors]: ObservationGroup): Observation {

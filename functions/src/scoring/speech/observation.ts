@@ -20,16 +20,5 @@ export function findLikeliestSyllable({ probabilities }: Observation): { id: num
   return { id, probability: probabilities[id]! };
 }
 
-/** A local maximum of strength, followed by the weaker observations near it. */
+/** Observations of one syllable. The first gives the group its time. */
 export type ObservationGroup = [Observation, ...Observation[]];
-
-/** Non-maximum suppression. Returns groups in time order, with their maxima more than `radiusMs` apart. */
-export function groupByTime(observations: readonly Observation[], radiusMs: number): ObservationGroup[] {
-  const groups: ObservationGroup[] = [];
-  for (const observation of [...observations].sort((a, b) => b.strength - a.strength)) {
-    const group = groups.find((candidate) => Math.abs(candidate[0].timeMs - observation.timeMs) <= radiusMs);
-    if (group) group.push(observation);
-    else groups.push([observation]);
-  }
-  return groups.sort((a, b) => a[0].timeMs - b[0].timeMs);
-}

@@ -4,7 +4,8 @@ import { getDurationMs, SAMPLES_PER_MS, sliceSamples, type Interval } from '../a
 import type { AcousticModel } from './acousticModel';
 import { decodeLogits } from './decodeLogits';
 import { computeFilterbank, STANDARD_FRAME_SHIFT } from './filterbank';
-import { findLikeliestSyllable, groupByTime, type Observation, type ObservationGroup } from './observation';
+import { mergePasses } from './mergePasses';
+import { findLikeliestSyllable, type Observation } from './observation';
 import { computeGain, extractExcerpt, normalizeSamples, splitAtPauses } from './prepareAudio';
 import type { SyllableInventory } from './syllableInventory';
 
@@ -45,9 +46,6 @@ const MAX_PASS_COUNT = 5;
 
 /** Frames of one pass within this distance, at tempo 1, belong to one syllable. */
 const PEAK_RADIUS_MS = 100;
-/** Observations of different passes within this distance belong to one syllable. */
-const MERGE_RADIUS_MS = 120;
-const MIN_PROBABILITY = 1e-5;
 
 /** Returns what the model heard in `recording`, without reference to any text. */
 export async function recognizeSpeech(model: AcousticModel, recording: Recording): Promise<RecognizedSpeech> {
@@ -60,14 +58,10 @@ export async function recognizeSpeech(model: AcousticModel, recording: Recording
   const observations: Observation[] = [];
   for (const segment of splitAtPauses(recording)) {
     const samples = normalizeSamples(sliceSamples(recording.samples, segment), gain);
-    const passObservations: Observation[] = [];
-    for (const adaptation of adaptations)
-      passObservations.push(...(await runPass(model, samples, adaptation)));
-    for (const group of groupByTime(passObservations, MERGE_RADIUS_MS)) {
-      observations.push({
-        ...averagePasses(group, passCount),
-        timeMs: Math.round(segment.startMs + group[0].timeMs),
-      });
+    const passes: Observation[][] = [];
+    for (const adaptation of adaptations) passes.push(await runPass(model, samples, adaptation));
+    for (const observation of mergePasses(passes)) {
+      observations.push({ ...observation, timeMs: Math.round(segment.startMs + observation.timeMs) });
     }
   }
   return {
@@ -102,20 +96,4 @@ async function rankAdaptations(model: AcousticModel, excerpt: Float32Array): Pro
     });
   }
   return ratings.sort((a, b) => b.confidence - a.confidence).map(({ adaptation }) => adaptation);
-}
-
-/** Takes the mean of the passes' strengths and the strength-weighted geometric mean of their distributions. */
-function averagePasses(group: ObservationGroup, passCount: number): Omit<Observation, 'timeMs'> {
-  const strengthSum = group.reduce((sum, observation) => sum + observation.strength, 0);
-  const strength = Math.min(1, strengthSum / passCount);
-  const probabilities = group[0].probabilities.map((_, id) => {
-    let logSum = 0;
-    for (const observation of group) {
-      logSum +=
-        observation.strength *
-        Math.log(observation.probabilities[id]! / observation.strength + MIN_PROBABILITY);
-    }
-    return strength * Math.exp(logSum / strengthSum);
-  });
-  return { strength, probabilities };
 }
