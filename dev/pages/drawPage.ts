@@ -18,6 +18,8 @@ export interface PageOptions {
   shadow?: number;
   /** Defaults to the fewest columns that hold `characters`, and at least 6. */
   columnCount?: number;
+  /** A character's em square as a fraction of its cell. From about 1.2, neighbours touch. */
+  emSize?: number;
 }
 
 export interface DrawnPage {
@@ -38,8 +40,7 @@ const WIDTH = 900;
 const HEIGHT = 1200;
 const MARGIN = 66;
 const MIN_COLUMN_COUNT = 6;
-/** Fractions of the cell size. */
-const EM_SIZE = 0.76;
+/** A fraction of the cell size. */
 const PEN_WIDTH = 0.032;
 
 function createGrid(columnCount: number): Grid {
@@ -71,10 +72,15 @@ function drawRules({ columnCount, rowCount, cellSize }: Grid, paper: PageOptions
     <path d="${drawRows(rowCount, 0.5)}${drawColumns(columnCount, 0.5)}" stroke-dasharray="6 5" stroke-opacity="0.6"/>`;
 }
 
-function placeStrokes(strokes: Polyline[], cellIndex: number, { columnCount, cellSize }: Grid): Polyline[] {
+function placeStrokes(
+  strokes: Polyline[],
+  cellIndex: number,
+  { columnCount, cellSize }: Grid,
+  emSize: number,
+): Polyline[] {
   const centerX = MARGIN + ((cellIndex % columnCount) + 0.5) * cellSize;
   const centerY = MARGIN + (Math.floor(cellIndex / columnCount) + 0.5) * cellSize;
-  const scale = cellSize * EM_SIZE;
+  const scale = cellSize * emSize;
   return strokes.map((stroke) => stroke.map(([x, y]) => [centerX + x * scale, centerY + y * scale]));
 }
 
@@ -96,6 +102,7 @@ export async function drawPage({
   ruleColor = '#5aa47c',
   shadow = 0.16,
   columnCount,
+  emSize = 0.76,
 }: PageOptions): Promise<DrawnPage> {
   const cells = [...characters];
   const grid = columnCount ? createGrid(columnCount) : fitGrid(cells.length);
@@ -104,7 +111,7 @@ export async function drawPage({
     if (char === ' ') return [];
     const outline = readStrokeOutline(char);
     if (!outline) throw new Error(`characters contains "${char}", which has no stroke data`);
-    return [placeStrokes(jitterStrokes(outline, jitter, random), cellIndex, grid)];
+    return [placeStrokes(jitterStrokes(outline, jitter, random), cellIndex, grid, emSize)];
   });
   const polylines = glyphs.flat().map((stroke) => {
     const pressure = 0.82 + 0.18 * random();

@@ -5,7 +5,7 @@ import { getScoreBand } from '../../src/domain/bands';
 import type { BoundingBox } from '../../src/domain/entities';
 import { computeHandwritingScore, computeHandwritingSubScores } from '../../src/domain/scoring/formulas';
 import { drawPage, type PageOptions } from './drawPage';
-import { placeOnDesk } from './placeOnDesk';
+import { DESK_MARGIN_PX, placeOnDesk } from './placeOnDesk';
 import { readSamplePages } from './samplePages';
 
 const TARGETS = '春眠不觉晓处闻啼鸟夜来风';
@@ -48,6 +48,18 @@ describe('drawn pages', () => {
     const distances = matches.map(({ index, box }) => getCenterDistance(box, boxes[index]!));
     expect(distances).toHaveLength(TARGETS.length);
     expect(Math.max(...distances)).toBeLessThan(0.015);
+  });
+
+  it('reports boxes in the coordinates of the uncropped photo', async () => {
+    const { jpeg, boxes, width } = await drawPage({ characters: TARGETS });
+    const { matches, photos } = await scorePhotos([await placeOnDesk(jpeg)]);
+    const offsetPx = matches[0]!.box.x * photos[0]!.width - boxes[0]!.x * width;
+    expect(Math.abs(offsetPx - DESK_MARGIN_PX)).toBeLessThan(8);
+  });
+
+  it('separates characters that touch along a line', async () => {
+    const jpeg = await drawJpeg({ paper: 'plain', columnCount: 12, emSize: 1.25, jitter: 0.1 });
+    expect((await scorePhotos([jpeg])).found).toBe(TARGETS);
   });
 
   it.each<[string, Partial<PageOptions>]>([

@@ -10,7 +10,7 @@ import type { BoundingBox } from '../domain/entities';
 import { AppError } from '../domain/errors';
 import { LIMITS } from '../domain/limits';
 import { findPageBox, THUMBNAIL_EDGE_PX } from '../domain/pageCrop';
-import { limitLongEdge } from '../domain/photoLayout';
+import { convertToPixels, limitLongEdge } from '../domain/photoLayout';
 import { describeFile } from './files';
 
 /** Tried in turn until the file is within `LIMITS.maxPhotoBytes`. */
@@ -56,13 +56,8 @@ async function saveWithinLimit(image: ImageRef): Promise<string> {
 export function preparePhoto(sourceUri: string): Promise<string> {
   // Sizes come from the decoded bitmap, because the picker can report a turned photo's sides swapped.
   return renderImage(ImageManipulator.manipulate(sourceUri), async (photo) => {
-    const page = await detectPage(photo);
-    const crop = {
-      originX: Math.floor(page.x * photo.width),
-      originY: Math.floor(page.y * photo.height),
-      width: Math.floor(page.width * photo.width),
-      height: Math.floor(page.height * photo.height),
-    };
+    const { x: originX, y: originY, width, height } = convertToPixels(await detectPage(photo), photo);
+    const crop = { originX, originY, width, height };
     const size = limitLongEdge(crop, LIMITS.maxPhotoEdgePx);
     return renderImage(ImageManipulator.manipulate(photo).crop(crop).resize(size), saveWithinLimit);
   });

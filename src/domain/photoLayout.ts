@@ -33,6 +33,16 @@ export function limitLongEdge(size: Size, maxEdge: number): Size {
   return { width: Math.max(1, Math.round(width)), height: Math.max(1, Math.round(height)) };
 }
 
+/** Rounds down, so that the result never extends past the photo. */
+export function convertToPixels(box: BoundingBox, photo: Size): Offset & Size {
+  return {
+    x: Math.floor(box.x * photo.width),
+    y: Math.floor(box.y * photo.height),
+    width: Math.floor(box.width * photo.width),
+    height: Math.floor(box.height * photo.height),
+  };
+}
+
 export function rotateSize({ width, height }: Size, rotation: PhotoGeometry['rotation']): Size {
   return rotation % 180 === 0 ? { width, height } : { width: height, height: width };
 }

@@ -58,7 +58,7 @@ export function ClassHandwriting({ task, entries, onOpenReport, onFollowUp }: Cl
         <ChipGroup
           scroll
           label={t('handwriting.class.chooseCharacter')}
-          options={targets.map(({ char }) => ({ value: char, label: char }))}
+          options={characters.map(({ char }) => ({ value: char, label: char }))}
           value={selected.char}
           onChange={setSelectedChar}
         />

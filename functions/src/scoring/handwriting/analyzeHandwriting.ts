@@ -8,11 +8,13 @@ import type {
 import { computeHandwritingScore } from '../../../../src/domain/scoring/formulas';
 import type { Analysis, HandwritingRequest } from '../../ports/Scorer';
 import { memoizeAsync } from '../memoize';
+import { cropToPage } from './cropToPage';
 import { decodePhoto, type DecodedPhoto } from './decodePhoto';
 import { isPrintedPage } from './printDetection';
-import { isClearSample, readPhoto } from './readPhoto';
+import { readPhoto } from './readPhoto';
 import { getModelDirectory, loadRecognizer, type Recognizer } from './recognizer';
 import { scoreSamples, type ScoredSample } from './scoreSamples';
+import { isClearSample } from './selectSamples';
 import { computeMean } from './statistics';
 import { findUnscorableReason, type SeenCharacter } from './unscorableReason';
 
@@ -36,7 +38,8 @@ async function analyzePhoto(
   photoIndex: number,
   targets: readonly string[],
 ): Promise<PhotoResult> {
-  const { page, rotation, samples } = await readPhoto(recognizer, pixels, targets);
+  const cropped = await cropToPage(pixels);
+  const { page, rotation, samples } = await readPhoto(recognizer, cropped.pixels, targets);
   const copies = scoreSamples(
     samples.filter(({ char }) => targets.includes(char)),
     rotation,
@@ -44,7 +47,11 @@ async function analyzePhoto(
   return {
     geometry: { width, height, rotation },
     seenCharacters: samples.map((sample) => ({ char: sample.char, isClear: isClearSample(sample) })),
-    copies: copies.map((copy) => ({ ...copy, photoIndex, box: page.mapToPhoto(copy.glyph.bounds) })),
+    copies: copies.map((copy) => ({
+      ...copy,
+      photoIndex,
+      box: cropped.mapToPhoto(page.mapToPhoto(copy.glyph.bounds)),
+    })),
   };
 }
 

@@ -48,7 +48,7 @@ function mergeGlyphs(a: Glyph, b: Glyph): Glyph {
 }
 
 /** Agglomerative clustering by reciprocal nearest neighbours. An infinite cost forbids a merge. */
-function clusterGlyphs(glyphs: Glyph[], computeCost: (a: Glyph, b: Glyph) => number): Glyph[] {
+export function clusterGlyphs(glyphs: Glyph[], computeCost: (a: Glyph, b: Glyph) => number): Glyph[] {
   const nearest = glyphs.map(() => ({ index: -1, cost: Infinity }));
   for (let first = 0; first < glyphs.length; first++) {
     for (let second = first + 1; second < glyphs.length; second++) {
@@ -94,9 +94,12 @@ export function isThinGlyph({ bounds }: Glyph): boolean {
   return getShortSide(bounds) < getLongSide(bounds) * MAX_THIN_ASPECT;
 }
 
-/** Drops the specks and the remnants of guide lines that lie outside the writing. */
-function trimGlyph(glyph: Glyph, ink: GrayImage): Glyph {
-  const { left, top, right, bottom } = findWritingBounds(glyph.blobs, glyph.bounds, ink);
+/** Returns the glyph's ink within the rectangle, or null when there is none. */
+export function clipGlyph(
+  glyph: Glyph,
+  { left, top, right, bottom }: Rectangle,
+  ink: GrayImage,
+): Glyph | null {
   const isInside = (pixel: number) => {
     const x = pixel % ink.width;
     return x >= left && x < right && pixel >= top * ink.width && pixel < bottom * ink.width;
@@ -105,7 +108,7 @@ function trimGlyph(glyph: Glyph, ink: GrayImage): Glyph {
     const insidePixels = pixels.filter(isInside);
     return insidePixels.length > 0 ? [createGlyph({ ...createBlob(insidePixels, ink), peakDensity })] : [];
   });
-  return parts.length > 0 ? parts.reduce(mergeGlyphs) : glyph;
+  return parts.length > 0 ? parts.reduce(mergeGlyphs) : null;
 }
 
 /** Returns the long side of a typical character, in pixels. */
@@ -143,5 +146,5 @@ export function groupBlobs(blobs: InkBlob[], ink: GrayImage, characterSize: numb
         getLongSide(glyph.bounds) >= characterSize * MIN_GLYPH_SIZE &&
         glyph.maxBlobSize >= characterSize * MIN_STROKE_SIZE,
     )
-    .map((glyph) => trimGlyph(glyph, ink));
+    .map((glyph) => clipGlyph(glyph, findWritingBounds(glyph.blobs, glyph.bounds, ink), ink) ?? glyph);
 }

@@ -21,37 +21,53 @@ export function averageSegments({ width, height, data }: GrayImage): GrayImage {
   return output;
 }
 
-/** Returns, per pixel, the least of its own density and the best `paths` value in the column at `offset`. */
-function extendPaths({ width, height, data }: GrayImage, paths: Uint8Array, offset: 1 | -1): Uint8Array {
-  const extended = new Uint8Array(data.length);
-  for (let y = 1; y < height - 1; y++) {
-    const end = (y + 1) * width - (offset > 0 ? 1 : 0);
-    for (let index = y * width + (offset < 0 ? 1 : 0); index < end; index++) {
-      // A path is never denser than the shorter path that it extends.
-      if (paths[index] === 0) continue;
-      const above = paths[index + offset - width]!;
-      const below = paths[index + offset + width]!;
-      let best = paths[index + offset]!;
-      if (above > best) best = above;
-      if (below > best) best = below;
-      extended[index] = best < data[index]! ? best : data[index]!;
-    }
+/** Lists the segments that hold ink. The first and last rows are left out, so that each has neighbours. */
+function listInkSegments({ width, data }: GrayImage): Int32Array {
+  const indexes = new Int32Array(data.length);
+  let count = 0;
+  for (let index = width; index < data.length - width; index++) {
+    if (data[index]! > 0) indexes[count++] = index;
   }
+  return indexes.subarray(0, count);
+}
+
+/** Lengthens every path by one segment, towards the column at `offset`. */
+function extendPaths(
+  { width, data }: GrayImage,
+  indexes: Int32Array,
+  paths: Uint8Array,
+  offset: 1 | -1,
+): Uint8Array {
+  const extended = new Uint8Array(data.length);
+  for (let position = 0; position < indexes.length; position++) {
+    const index = indexes[position]!;
+    // A path is never denser than the shorter path that it extends.
+    if (paths[index] === 0) continue;
+    const next = index + offset;
+    extended[index] = Math.min(
+      data[index]!,
+      Math.max(paths[next - width] ?? 0, paths[next]!, paths[next + width] ?? 0),
+    );
+  }
+  // A path ends at the image's side instead of wrapping to the next row.
+  for (let index = offset > 0 ? width - 1 : 0; index < data.length; index += width) extended[index] = 0;
   return extended;
 }
 
 /** Grayscale path opening: the highest density that a path of `segmentCount` segments keeps throughout. */
 export function openPaths(segments: GrayImage, segmentCount: number): Uint8Array {
+  const indexes = listInkSegments(segments);
   const leftPaths = [segments.data];
-  while (leftPaths.length < segmentCount) leftPaths.push(extendPaths(segments, leftPaths.at(-1)!, -1));
+  while (leftPaths.length < segmentCount)
+    leftPaths.push(extendPaths(segments, indexes, leftPaths.at(-1)!, -1));
   const opened = new Uint8Array(segments.data.length);
   let right = segments.data;
   for (const left of leftPaths.reverse()) {
-    for (let index = 0; index < opened.length; index++) {
-      const density = left[index]! < right[index]! ? left[index]! : right[index]!;
-      if (density > opened[index]!) opened[index] = density;
+    for (let position = 0; position < indexes.length; position++) {
+      const index = indexes[position]!;
+      opened[index] = Math.max(opened[index]!, Math.min(left[index]!, right[index]!));
     }
-    right = extendPaths(segments, right, 1);
+    right = extendPaths(segments, indexes, right, 1);
   }
   return opened;
 }

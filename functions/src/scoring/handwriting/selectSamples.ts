@@ -18,6 +18,7 @@ const DEFAULT_SHAPE_ERROR = 3;
 /** The less sure the recognizer is, the closer the ink must lie to the model form. */
 const MAX_SHAPE_ERROR = { atCertainty: 4.05, perDecade: 0.6 };
 const MIN_CERTAIN_SUPPORT = 0.15;
+const CLEAR_SAMPLE = { minConfidence: 0.6, minSupport: 0.7 };
 const MAX_OVERLAP = 0.4;
 
 /** About 2.4 for ordinary handwriting, and 4 for ink that is not this character at all. */
@@ -31,6 +32,10 @@ export function computeSupport(sample: Sample): number {
   const support = maxError - getShapeError(sample);
   // A character that the recognizer reads with certainty is legible, however badly it is shaped.
   return sample.confidence >= HIGH_CONFIDENCE ? Math.max(support, MIN_CERTAIN_SUPPORT) : support;
+}
+
+export function isClearSample(sample: Sample): boolean {
+  return sample.confidence >= CLEAR_SAMPLE.minConfidence && computeSupport(sample) >= CLEAR_SAMPLE.minSupport;
 }
 
 function chooseCandidates(readings: readonly Reading[], getPrior: (sample: Sample) => number): Sample[] {

@@ -52,7 +52,7 @@ function measureRowOffset({ center }: Placement, others: readonly Placement[], s
 export function measureUnevenness(samples: readonly Sample[], rotation: number): (number | null)[] {
   if (samples.length < MIN_SAMPLE_COUNT) return samples.map(() => null);
   const placements = samples.map((sample) => getPlacement(sample, rotation));
-  return placements.map((placement) => {
+  const departures = placements.map((placement) => {
     const getDistance = ({ center }: Placement) =>
       (center.x - placement.center.x) ** 2 + (center.y - placement.center.y) ** 2;
     const others = placements
@@ -66,4 +66,7 @@ export function measureUnevenness(samples: readonly Sample[], rotation: number):
       WEIGHTS.slant * Math.hypot(placement.slant - getTypical('slant'), placement.rise - getTypical('rise'))
     );
   });
+  // Neatness belongs to the page too, and its median is steadier between two photos than one character is.
+  const pageDeparture = computeMedian(departures);
+  return departures.map((departure) => (departure + pageDeparture) / 2);
 }

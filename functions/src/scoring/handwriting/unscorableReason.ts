@@ -7,9 +7,9 @@ export interface SeenCharacter {
 }
 
 /** With fewer targets missing, the score is fair enough to show, and the report lists the missing ones. */
-const MIN_MISSING_FRACTION = 0.2;
+const MIN_MISSING_FRACTION = 0.15;
 /** The writing is too unclear to blame the child when this fraction of it is doubtful. */
-const MAX_UNCLEAR_FRACTION = 0.45;
+const MAX_UNCLEAR_FRACTION = 0.4;
 /** Another page of homework can hold up to this fraction of the targets by chance. */
 const CHANCE_MATCH_FRACTION = 0.25;
 
