@@ -41,7 +41,7 @@ test.describe('live results', { tag: '@live' }, () => {
     await expect(getRows(page, 'task-row').last()).toContainText('第11课');
 
     await page.getByRole('radio', { name: '三年级3班' }).click();
-    await expect(getRows(page, 'task-row')).toHaveText([/Starts tomorrow.*三年级3班/]);
+    await expect(getRows(page, 'task-row')).toHaveText([/三年级3班Starts tomorrow/]);
     await expectNoSeriousAxeViolations(page);
   });
 
