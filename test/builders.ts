@@ -1,3 +1,4 @@
+import { createBlankReport } from '../functions/src/submissions/reports';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../src/domain/durations';
 import {
   getSubmissionId,
@@ -128,29 +129,13 @@ export function buildSubmission(studentId: string, overrides: Partial<Submission
 /** `finalScore` follows from `aiScore` and `teacherScore`. */
 export function buildReport(studentId: string, overrides: Partial<Report> = {}): Report {
   const { taskId = 'task', attempt = 1, aiScore = 90, teacherScore = null } = overrides;
-  const { id, type, taskTitle, submittedAt } = buildSubmission(studentId, { taskId, attempt });
+  const submission = buildSubmission(studentId, { taskId, attempt });
   return {
-    ...buildOwnership(studentId, taskId),
-    id,
-    submissionId: id,
-    attempt,
-    submittedAt,
-    type,
-    taskTitle,
-    text: POEM_TEXT,
-    pinyin: [],
+    ...createBlankReport(submission, buildReadAloudTask()),
     aiScore,
-    subScores: null,
-    errors: [],
-    comment: '',
-    model: null,
-    evidence: null,
-    logSummary: null,
-    scoredAt: aiScore === null ? null : submittedAt,
+    scoredAt: aiScore === null ? null : submission.submittedAt,
     teacherScore,
-    teacherComment: null,
-    corrections: [],
-    reviewedAt: teacherScore === null ? null : submittedAt + 1,
+    reviewedAt: teacherScore === null ? null : submission.submittedAt + 1,
     finalScore: teacherScore ?? aiScore,
     ...overrides,
   };
