@@ -20,6 +20,9 @@ const mockNavigation = {
 jest.mock('@react-navigation/native', () => ({
   useNavigation: () => mockNavigation,
   useIsFocused: () => true,
+  useFocusEffect: jest.fn(),
+  useRoute: () => ({}),
+  useNavigationState: () => false,
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 jest.mock('../../firebase/calls', () => ({ callFunction: jest.fn() }));
