@@ -29,6 +29,13 @@ describe('parseNameList', () => {
     ['parenthesized notes', '张三（男）、李四(班长)、王小五（12号）'],
     ['a total and a signature', '张三 李四 王小五 共3人\n班主任：陈静\n2027年3月1日'],
     ['a phone number after each name', '张三13800138000 李四 139 0013 9000 王小五：13700137000'],
+    ['dots', '张三.李四.王小五'],
+    ['dot strokes', '张三丶李四丶王小五'],
+    ['a conjunction', '张三、李四和王小五'],
+    ['a count in digits', '张三、李四、王小五等3人'],
+    ['a count in words', '张三、李四、王小五三位同学'],
+    ['boarding notes', '张三（住校）\n李四（走读）\n王小五'],
+    ['forwarded messages', '张三妈妈 20:15\n收到\n李四爸爸 20:16\n[图片]\n王小五妈妈 20:17\n[语音]'],
   ])('reads a plain list with %s', (_, text) => {
     expect(parseNameList(text)).toEqual(EXPECTED_NAMES);
   });
@@ -48,6 +55,12 @@ describe('parseNameList', () => {
     ['padded names', '1. 张　三\n2. 李 四\n3. 王小五'],
     ['a title', '春游\n1. 张三\n2. 李四\n3. 王小五'],
     ['an unnumbered last entry', '1. 张三\n2. 李四\n王小五'],
+    ['circled numbers on one line', '①张三②李四③王小五'],
+    ['no separators', '1张三2李四3王小五'],
+    ['bracketed and dotted Chinese numerals', '（一）张三\n二.李四\n三. 王小五'],
+    ['letters', 'A. 张三\nB. 李四\nc.王小五'],
+    ['labelled student numbers', '学号1张三\n学号2李四\n学号3王小五'],
+    ["the parents' nicknames first", '1. 张三妈妈\n2. 李梅（李四妈妈）\n3. 小五爸爸 王小五'],
   ])('reads a numbered list with %s', (_, text) => {
     expect(parseNameList(text)).toEqual(EXPECTED_NAMES);
   });
@@ -63,6 +76,14 @@ describe('parseNameList', () => {
     ['nicknames before the names', '#接龙\n1. 幸福一生 张三\n2. Lily 李四\n3. 王小五妈妈 王小五'],
     ['class and seat numbers', '#接龙\n1. 三2班 张三\n2. 15号 李四\n3. 王小五16号'],
     ['a format line that resembles a header', '#接龙\n学号 姓名\n1. 01 张三\n2. 02 李四\n3. 王小五'],
+    ['other relatives', '#接龙\n1. 张三麻麻\n2. 李四姑姑\n3. 我是王小五姐姐'],
+    ["the parents' own names", '#接龙\n1. 李梅（张三妈妈）\n2. 王强 李四爸爸\n3. 王小五妈妈 陈静'],
+    ["a child's nickname", '#接龙\n1. 安安妈妈 张三\n2. 李四\n3. 小五爸 王小五'],
+    ["the teacher's entry", '#接龙\n1. 语文老师 陈静\n2. 张三\n3. 李四\n4. 王小五'],
+    ['the class joined to the name', '#接龙\n1. 三2班张三\n2. 三（2）李四妈妈\n3. 三年级二班王小五'],
+    ['emoji names', '#接龙\n1. 张三[玫瑰]\n2. [太阳]李四\n3. 王小五[OK]'],
+    ['quantities', '#接龙\n1. 张三1份\n2. 李四2本\n3. 王小五 1套'],
+    ['siblings in one entry', '#接龙\n1. 张三和李四妈妈\n2. 王小五'],
   ])('reads a WeChat chain with %s', (_, text) => {
     expect(parseNameList(text)).toEqual(EXPECTED_NAMES);
   });
@@ -98,6 +119,10 @@ describe('parseNameList', () => {
     ],
     ['no header and no numbers', '张三\t男\t张建国\n李四\t女\t李梅\n王小五\t男\t王强'],
     ['a seating grid', '讲台\n张三\t李四\n王小五\t'],
+    ['child and parent columns', '孩子\t家长\n张三\t张建国\n李四\t李梅\n王小五\t王强'],
+    ['no header and a status column', '张三\t已交\n李四\t未交\n王小五\t缺席'],
+    ['no header and a column of repeated values', '张三\t杭州\n李四\t绍兴\n王小五\t杭州'],
+    ['no header and a pinyin column', '张三\tzhangsan\n李四\tli si\n王小五\twangxiaowu'],
   ])('reads a table with %s', (_, text) => {
     expect(parseNameList(text)).toEqual(EXPECTED_NAMES);
   });
@@ -145,6 +170,10 @@ describe('analyzeNameList', () => {
 
   test('reports a second name in a numbered record', () => {
     expect(analyzeNameList('1 张三 张建国\n2 李四').skippedEntries).toEqual(['张建国']);
+  });
+
+  test('reports the rest of a transliterated name that was typed with a space', () => {
+    expect(analyzeNameList('1. 阿依古丽 买买提\n2. 李四').skippedEntries).toEqual(['买买提']);
   });
 
   test('reports an invalid cell of the name column', () => {

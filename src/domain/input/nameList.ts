@@ -2,9 +2,9 @@ import { AppError } from '../errors';
 import { LIMITS } from '../limits';
 import { extractName, isTypicalName, splitFields, type NameListEntry } from './nameListFields';
 import { isWeChatChain, readNameLines, readWeChatChain } from './nameListLines';
-import { readNameTable } from './nameListTable';
+import { readNameTable, removeAttributeCells } from './nameListTable';
 import { getNameKey } from './names';
-import { removeInvisibleCharacters } from './normalize';
+import { removeInvisibleCharacters, removeWeChatPlaceholders, unifyIdeographs } from './normalize';
 
 export interface NameListAnalysis {
   /** Distinct names in input order. */
@@ -15,9 +15,14 @@ export interface NameListAnalysis {
   skippedEntries: string[];
 }
 
+/** NFKC turns these into plain digits, which would become part of the preceding name. */
+const CIRCLED_NUMBERS = /[①-⑳㉑-㉟㊱-㊿](?=\p{L})/gu;
+
 /** Keeps leading tabs, which are empty cells. Shortens runs of spaces, which the field patterns rescan. */
 function splitLines(text: string): string[] {
-  return text
+  return removeWeChatPlaceholders(unifyIdeographs(text))
+    .replace(CIRCLED_NUMBERS, ' $&. ')
+    .replaceAll('丶', '、')
     .normalize('NFKC')
     .replace(/ {3,}/g, '  ')
     .split(/[\r\n\v\f\u2028\u2029]+/)
@@ -27,9 +32,11 @@ function splitLines(text: string): string[] {
 
 function listSkippedText({ source, names }: NameListEntry): string[] {
   if (names.length === 0) return /\p{L}/u.test(source) ? [source] : [];
+  // The field after an atypical name may be the rest of it, as in "阿依古丽 买买提".
+  const mayBeTruncated = !names.some(isTypicalName);
   return splitFields(source)
     .flatMap((field) => extractName(field) ?? [])
-    .filter((name) => isTypicalName(name) && !names.includes(name));
+    .filter((name) => (mayBeTruncated || isTypicalName(name)) && !names.some((kept) => kept.includes(name)));
 }
 
 /** Reads a class name list pasted from a spreadsheet, a CSV file, a document or a WeChat 接龙. */
@@ -37,7 +44,7 @@ export function analyzeNameList(text: string): NameListAnalysis {
   const lines = splitLines(text);
   const entries = isWeChatChain(lines)
     ? readWeChatChain(lines)
-    : (readNameTable(lines) ?? readNameLines(lines));
+    : (readNameTable(lines) ?? readNameLines(removeAttributeCells(lines)));
 
   const namesByKey = new Map<string, string>();
   const duplicateNames = new Set<string>();

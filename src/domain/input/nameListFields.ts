@@ -12,23 +12,41 @@ const COMMON_SURNAMES =
 const SURNAME = `(?:${COMPOUND_SURNAMES}|[${COMMON_SURNAMES}])`;
 const HAN = '\\p{Script=Han}';
 
-const TYPICAL_NAME = new RegExp(`^${SURNAME}${HAN}{1,2}(?:\\(.+\\))?$|·`, 'u');
+/** A doubled character, as in "安安", is usually a nickname. */
+const TYPICAL_NAME = new RegExp(`^(?!(.)\\1$)${SURNAME}${HAN}{1,2}(?:\\(.+\\))?$|·`, 'u');
 /** A two-character name padded to the width of three: "张 三". */
 const PADDED_NAME = new RegExp(`(?<![\\p{L}\\d·])(?![男女])(${HAN}) +(${HAN})(?!\\p{L})`, 'gu');
 /** A surname and a given name with a space between them: "王 小五", "欧阳 修". */
 const SPLIT_NAME = new RegExp(`(?<![\\p{L}·])(${SURNAME}) +(${HAN}{1,2})(?!\\p{L})`, 'gu');
 
+/** "(一)", "一." or "A." before a Chinese name. */
+const NON_DIGIT_ORDINALS = new RegExp(
+  `(?<!\\S)(?:\\([一二三四五六七八九十]+\\)|(?:[一二三四五六七八九十]+|[A-Za-z])\\.)(?= *${HAN})`,
+  'gu',
+);
+
+/** "张三.李四.王小五". Two dotted parts are one transliterated name. */
+const DOT_SEPARATED_NAMES = new RegExp(`(?<![\\p{L}.])${HAN}{2,3}(?:\\.${HAN}{2,3}){2,}`, 'gu');
+
+/** "张三和李四". */
+const CONJOINED_NAMES = new RegExp(`(?<!\\p{L})(${SURNAME}${HAN}{1,2})[和与及](?=${SURNAME}${HAN})`, 'gu');
+
 /** A single space or hyphen between Latin letters is part of a name. "、" and "/" join names within a field. */
 const FIELD_SEPARATOR = /[^\p{L}\p{M}\p{N}·()'、/ -]|(?<!\p{Script=Latin})[ -]|[ -](?!\p{Script=Latin})/u;
 
-const RELATION_SUFFIX = /的?(?:爸爸|妈妈|爷爷|奶奶|外公|外婆|姥姥|姥爷|父亲|母亲|家长|同学|小朋友|[爸妈]).*$/;
-const STATUS_SUFFIX = /(?:已|收到|请假|不?参加|报名|\d+号).*$/;
+const RELATIVE =
+  '[爸妈]|麻麻|粑粑|爷爷|奶奶|外公|外婆|姥姥|姥爷|[父母][亲子女]|家长|姑姑|[阿小]姨|叔叔|舅舅|哥哥|姐姐';
+const RELATION_SUFFIX = new RegExp(`的?(?:${RELATIVE}|(?:[两三四五六七八九十]位)?同学|小朋友).*$`);
+const NAME_WITH_RELATIVE = new RegExp(`[${HAN}·、]{2,}?(?:${RELATIVE})`, 'u');
+const INTRODUCTION_PREFIX = /^(?:我是|[学座]号\d+)/;
+const STATUS_SUFFIX = /(?:已|收到|请假|不?参加|报名|\d+[号份本套分元]|等\d+[人位名]).*$/;
 /** A parenthesized note. A mark that distinguishes namesakes, such as "(大)", does not match. */
-const ANNOTATION = /\((?:[男女]|\d+号|\d{2,}|[^)]*(?:长|委员|代表|[爸妈已]|请假|转)[^)]*)?\)/g;
+const ANNOTATION =
+  /\((?:[男女]|\d+号|\d{2,}|[^)]*(?:长|委员|代表|[爸妈已]|请假|转|住校|[走借]读|插班)[^)]*)?\)/g;
 
 const LABEL_WORD = new RegExp(
   '^(?:[序学编座]号|性别|年龄|民族|班级|备注|电话|手机号?|[男女]生|学生|孩子|名字|成绩|关系|日期|[合总小]计|人数|' +
-    '示?例|例如|格式|好的|完成|同意|确认|暂无|未知|讲台|[走住]读|.{1,4}族|' +
+    '示?例|例如|格式|好的|完成|同意|确认|暂无|未知|讲台|[走住]读|未(?:交|到|完成|提交|打卡)|缺[席勤考]|.{1,4}族|' +
     '优秀|良好|不?[及合]格|[一二三四五六七八九十]+|' +
     '[a-z]\\d+|no|id|ok|null|none|(?:full |student |pupil )?names?|gender|sex|(?:fe)?male|total)$',
   'i',
@@ -39,6 +57,9 @@ const HEADING_FRAGMENT =
 /** Splits `line` at whitespace, punctuation and emoji, keeping padded, dotted and Latin names intact. */
 export function splitFields(line: string): string[] {
   return line
+    .replace(NON_DIGIT_ORDINALS, '')
+    .replace(DOT_SEPARATED_NAMES, (names) => names.replaceAll('.', '、'))
+    .replace(CONJOINED_NAMES, '$1、')
     .replace(/(?<=\p{L}) *[·•‧∙⋅・●▪.] *(?=\p{L})/gu, '·')
     .replace(/ +\(/g, '(')
     .replace(PADDED_NAME, '$1$2')
@@ -51,9 +72,17 @@ export function splitFields(line: string): string[] {
 export function extractName(field: string): string | null {
   const normalized = normalizeName(field).replace(ANNOTATION, '').replace(STATUS_SUFFIX, '');
   if (HEADING_FRAGMENT.test(normalized)) return null;
-  const candidate = normalized.replace(/^\P{L}+|[^\p{L}\p{N})]+$/gu, '').replace(RELATION_SUFFIX, '');
+  const candidate = normalized
+    .replace(/^\P{L}+|[^\p{L}\p{N})]+$/gu, '')
+    .replace(INTRODUCTION_PREFIX, '')
+    .replace(RELATION_SUFFIX, '');
   const result = parseChildName(candidate);
   return result.ok && !LABEL_WORD.test(result.value) ? result.value : null;
+}
+
+/** Returns the part of `record` that names a child by a relative: "张三妈" in "李梅(张三妈妈)". May be empty. */
+export function findRelativePhrase(record: string): string {
+  return NAME_WITH_RELATIVE.exec(record)?.[0] ?? '';
 }
 
 /** Only resolves ambiguous input: a name without a common surname is still valid. */

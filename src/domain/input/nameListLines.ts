@@ -1,5 +1,6 @@
 import {
   extractName,
+  findRelativePhrase,
   isMetadataLine,
   isTypicalName,
   splitFields,
@@ -12,8 +13,12 @@ const ORDINAL = '\\(?\\d+(?![\\d年月日班组排点人名位岁])[号).、:]*'
 const LEADING_ORDINAL = new RegExp(`^[\\s"|]*${ORDINAL}`);
 const RECORD_SEPARATOR = new RegExp(`(?:^|[\\s"|,;、])${ORDINAL}|\\d+[.)、](?=\\D)`);
 
+/** "1张三2李四", with nothing between a name and the next index. */
+const UNSEPARATED_RECORDS = /^\s*0?1\p{Script=Han}{2,4}0?2\p{Script=Han}{2}/u;
 const DATES = /\d{4}[-/.年]\d{1,2}(?:[-/.月]\d{1,2}日?)?/g;
 const PHONE_OR_IDENTITY_NUMBERS = /\d{17}[\dX]|(?<!\d)1\d{2}[ -]?\d{4}[ -]?\d{4}(?!\d)/gi;
+/** "三2班", "三(2)" or "三年级二班", which parents write directly before a name. */
+const CLASS_NAMES = /[一二三四五六](?:年级)?(?:\(\d+\)班?|(?:\d+|[一二三四五六七八九十]+)班)/g;
 const GENDER_FIELDS = /(?<![\p{L}(])[男女](?![\p{L}:])/gu;
 
 const LIST_LABEL = /^[^:]*(?:名单|如下|同学|学生)[^:]*:/;
@@ -31,16 +36,42 @@ function removeNumericAttributes(line: string): string {
   return line.replace(PHONE_OR_IDENTITY_NUMBERS, '').replace(DATES, '');
 }
 
+/** Returns the names of the child whose relative signs `record`, or undefined if it does not identify one. */
+function findNamesByRelative(record: string, fields: string[][]): string[] | undefined {
+  const [names] = listNameFields(findRelativePhrase(record));
+  const shortName = names?.[0];
+  if (!names || shortName === undefined) return undefined;
+
+  // "子涵妈妈 张子涵" has the full name in another field.
+  const fullNames = fields.find((field) =>
+    field.some((name) => name !== shortName && name.endsWith(shortName)),
+  );
+  if (fullNames || !isTypicalName(shortName)) return fullNames;
+  return fields.find((field) => field.includes(shortName)) ?? names;
+}
+
 /** Reads the first name field of each numbered record. Later fields hold a parent's name or a remark. */
 function readNumberedLine(line: string): string[] {
-  const records = removeNumericAttributes(line).split(RECORD_SEPARATOR);
-  return records.flatMap((record) => listNameFields(record)[0] ?? []);
+  if (isMetadataLine(line)) return [];
+  const separatedLine = UNSEPARATED_RECORDS.test(line) ? line.replace(/\d+/g, ' $&') : line;
+  const records = removeNumericAttributes(separatedLine).replace(CLASS_NAMES, ' ').split(RECORD_SEPARATOR);
+  return records.flatMap((record) => {
+    const fields = listNameFields(record);
+    return findNamesByRelative(record, fields) ?? fields[0] ?? [];
+  });
 }
 
 /** WeChat starts each entry with the sender's nickname, so the student's name may be in any field. */
 function readChainLine(line: string): string[] {
-  const fields = listNameFields(removeNumericAttributes(line).replace(LEADING_ORDINAL, ''));
-  return fields.find((names) => names.some(isTypicalName)) ?? fields[0] ?? [];
+  if (isMetadataLine(line)) return [];
+  const record = removeNumericAttributes(line).replace(LEADING_ORDINAL, '').replace(CLASS_NAMES, ' ');
+  const fields = listNameFields(record);
+  return (
+    findNamesByRelative(record, fields) ??
+    fields.find((names) => names.some(isTypicalName)) ??
+    fields[0] ??
+    []
+  );
 }
 
 function readUnnumberedLine(line: string): string[] {

@@ -3,7 +3,8 @@ import { countCodePoints } from '../text';
 import { normalizeTypedText } from './normalize';
 import { acceptInput, rejectInput, type ParseResult } from './parseResult';
 
-const MIDDLE_DOTS = /[·•‧∙⋅・●▪⸱.]/g;
+/** Includes two letters that symbol keyboards offer as a dot: U+119E (the NFKC form of "ㆍ") and "丶". */
+const MIDDLE_DOTS = /[·•‧∙⋅・●▪⸱.\u119E丶]/g;
 /** Dictation and the keyboard's double-space shortcut append these. */
 const TRAILING_PUNCTUATION = /[。·,、;!]+$/;
 const NAME_PATTERN = /^[\p{L}\p{N}][\p{L}\p{M}\p{N} ·()'-]*$/u;
