@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getDistinctIdeographs } from '../../domain/input/freeText';
+import { extractTargetCharacters, getDistinctIdeographs } from '../../domain/input/freeText';
 import { LIMITS } from '../../domain/limits';
 import type { Passage } from '../../domain/publish/draft';
 import { layout } from '../../theme/layout';
@@ -22,8 +22,9 @@ interface CharacterPickerSheetProps {
 /** Offers the characters of the passage's source and any that the teacher typed. */
 export function CharacterPickerSheet({ passage, onDone, onClose }: CharacterPickerSheetProps) {
   const { t } = useTranslation();
-  const [selection, setSelection] = useState(() => getDistinctIdeographs(passage.text));
-  const candidates = getDistinctIdeographs((passage.source?.text ?? '') + passage.text);
+  const targets = extractTargetCharacters(passage.text);
+  const [selection, setSelection] = useState(targets);
+  const candidates = getDistinctIdeographs((passage.source?.text ?? '') + targets.join(''));
   return (
     <SelectionSheet
       title={t('publish.handwriting.chooseCharacters')}

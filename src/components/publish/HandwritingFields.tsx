@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getDistinctIdeographs } from '../../domain/input/freeText';
+import { extractTargetCharacters } from '../../domain/input/freeText';
 import { LIMITS } from '../../domain/limits';
 import type { Passage, PassageSource } from '../../domain/publish/draft';
 import { createPassage, getCurrentSource, toPassageSource } from '../../domain/publish/passage';
@@ -61,7 +61,7 @@ export function HandwritingFields({
         value={passage.text}
         onChangeText={(text) => onChange({ ...passage, text })}
         hint={t('publish.handwriting.hint', {
-          count: getDistinctIdeographs(passage.text).length,
+          count: extractTargetCharacters(passage.text).length,
           max: LIMITS.targetCharacterCount.max,
         })}
         error={errors.text && formatError(errors.text)}

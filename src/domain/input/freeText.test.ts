@@ -15,6 +15,21 @@ describe('parseTargetCharacters', () => {
   });
 
   it.each([
+    ['a label', '第3课生字：春 风'],
+    ['a label on each line', '会写：春\n今天写：风'],
+    ['an instruction', '春风（每个字写三遍）'],
+    ['a WeChat emoji', '春风[玫瑰]'],
+    ['a dot stroke used as a separator', '春丶风'],
+    ['readings after colons', '春：chūn\n风：fēng'],
+  ])('ignores %s', (_description, text) => {
+    expect(parseTargetCharacters(text)).toEqual({ ok: true, value: '春风' });
+  });
+
+  it('reads the simplified radicals of text copied from a PDF as characters', () => {
+    expect(parseTargetCharacters('春\u2edb\u2ed3\u2ee2')).toEqual({ ok: true, value: '春风长马' });
+  });
+
+  it.each([
     ['abc，。', 'text-not-chinese'],
     [' ', 'text-required'],
     [createDistinctCharacters(41), 'target-character-count'],
@@ -34,6 +49,23 @@ describe('parseTaskText', () => {
   it('replaces the radical code points of text copied from a PDF', () => {
     expect(parseTaskText('\u2f2d\u2f54')).toEqual({ ok: true, value: '山水' });
   });
+
+  it.each([
+    ['footnote marks', '春天[1]来了。\n花开了〔2〕。'],
+    ['paragraph numbers', '1. 春天来了。\n（2）花开了。'],
+    ['bracketed pinyin', '春(chūn)天来了。\n花开（huā kāi）了。'],
+    ['lines of pinyin', 'chūn tiān lái le\n春天来了。\nhuā kāi le\n花开了。'],
+    ['WeChat emoji', '春天来了。[太阳]\n花开了。[玫瑰][玫瑰]'],
+  ])('removes %s', (_description, text) => {
+    expect(parseTaskText(text)).toEqual({ ok: true, value: '春天来了。\n花开了。' });
+  });
+
+  it.each(['[唐]李白', '3.5米高', '1、2、3，跑！', '1949年', '人工智能（AI）'])(
+    'keeps %j unchanged',
+    (text) => {
+      expect(parseTaskText(text)).toEqual({ ok: true, value: text });
+    },
+  );
 
   it('accepts 2,000 code points', () => {
     expect(parseTaskText('𠮷'.repeat(2000)).ok).toBe(true);

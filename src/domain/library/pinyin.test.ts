@@ -11,6 +11,7 @@ describe('parseSyllable', () => {
     ['xia2', 'xiá'],
     [' XIÁ ', 'xiá'],
     ['ｘｉａ２', 'xiá'],
+    ['ɡuɑ\u0304nɡ', 'guāng'],
     ['lv4', 'lǜ'],
     ['lüe4', 'lüè'],
     ['liu2', 'liú'],

@@ -1,11 +1,16 @@
 import { normalizeTypedText } from '../input/normalize';
 
-/** Returns `pinyin` as it is typed on a keyboard: lowercase, without tone marks, with "v" for "ü". */
+/**
+ * Returns `pinyin` as it is typed on a keyboard: lowercase, without tone marks, with "v" for "ü", and with
+ * ASCII letters for the textbook forms "ɑ" and "ɡ".
+ */
 export function toTonelessPinyin(pinyin: string): string {
   return pinyin
     .toLowerCase()
     .normalize('NFD')
     .replace(/u\u0308/g, 'v')
+    .replaceAll('ɑ', 'a')
+    .replaceAll('ɡ', 'g')
     .replace(/\p{M}/gu, '');
 }
 

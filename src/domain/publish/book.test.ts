@@ -51,6 +51,10 @@ describe('parseKeyTerms', () => {
     });
   });
 
+  it('keeps a name with a variant middle dot as one term', () => {
+    expect(parseKeyTerms('哈利•波特、汤姆・索亚')).toEqual({ ok: true, value: ['哈利·波特', '汤姆·索亚'] });
+  });
+
   it.each(['石猴、山', '孙悟空大闹天宫以后被压在五行山下'])('rejects the term length in %s', (text) => {
     expect(parseKeyTerms(text)).toMatchObject({ ok: false, error: { code: 'key-term-length' } });
   });

@@ -66,7 +66,8 @@ export function getKeyTermsText(book: BookDraft): string {
 
 /** Any punctuation or whitespace separates terms, except the middle dot of a transliterated name. */
 export function splitKeyTerms(text: string): string[] {
-  return [...new Set(normalizeTypedText(text).match(/[\p{L}\p{N}·]+/gu))];
+  const normalized = normalizeTypedText(text).replace(/(?<=\p{L})[•‧∙⋅・](?=\p{L})/gu, '·');
+  return [...new Set(normalized.match(/[\p{L}\p{N}·]+/gu))];
 }
 
 export function parseKeyTerms(text: string): ParseResult<string[]> {

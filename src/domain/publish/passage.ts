@@ -1,5 +1,5 @@
 import type { Classic } from '../entities';
-import { getDistinctIdeographs, parseTargetCharacters, parseTaskText } from '../input/freeText';
+import { extractTargetCharacters, parseTargetCharacters, parseTaskText } from '../input/freeText';
 import type { ParseResult } from '../input/parseResult';
 import { LIMITS } from '../limits';
 import { tokenizeText } from '../text';
@@ -12,7 +12,7 @@ export function toPassageSource(classic: Classic): PassageSource {
 
 /** Returns the distinct characters of `text`, up to the limit of a handwriting task. */
 export function toTargetCharacters(text: string): string {
-  return getDistinctIdeographs(text).slice(0, LIMITS.targetCharacterCount.max).join('');
+  return extractTargetCharacters(text).slice(0, LIMITS.targetCharacterCount.max).join('');
 }
 
 export function createPassage(type: PassageType, source: PassageSource): Passage {
@@ -29,7 +29,7 @@ export function parsePassageText(type: PassageType, text: string): ParseResult<s
 
 /** Splits `text` into the units that are matched against a source: clauses to read, characters to write. */
 export function splitUnits(type: PassageType, text: string): string[] {
-  if (type === 'handwriting') return getDistinctIdeographs(text);
+  if (type === 'handwriting') return extractTargetCharacters(text);
   const clauses = tokenizeText(text).map((token) => (token.index === null ? ' ' : token.char));
   return clauses.join('').split(' ').filter(Boolean);
 }
