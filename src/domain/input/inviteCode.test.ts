@@ -35,12 +35,15 @@ describe('findInviteCode', () => {
     'Dear Parent, please use AB3K7M in WeChat. Thanks',
     'PLEASE JOIN. Invite code: AB3K7M',
     '👉AB3K7M👈',
+    '邀请码：AB 3K 7M',
+    '邀请码：A B 3 K 7 M',
   ])('reads the message %j', (text) => {
     expect(findInviteCode(text)).toBe('AB3K7M');
   });
 
   test.each([
     ['邀请码：234567', '234567'],
+    ['邀请码👉234567', '234567'],
     ['The code is abcdef', 'ABCDEF'],
   ])('reads the labelled code of only digits or letters in %j', (text, expected) => {
     expect(findInviteCode(text)).toBe(expected);
@@ -61,6 +64,17 @@ describe('findInviteCode', () => {
     '验证码 234567，5 分钟内有效',
   ])('finds no code in %j', (text) => {
     expect(findInviteCode(text)).toBeNull();
+  });
+
+  test.each([
+    '邀请码改成CD4E8N了，https://example.com/invite/AB3K7M 不能用了',
+    '新邀请码：CD4E8N\n「王老师：邀请码：AB3K7M https://example.com/invite/AB3K7M」',
+  ])('prefers the new code to the old one quoted in %j', (text) => {
+    expect(findInviteCode(text)).toBe('CD4E8N');
+  });
+
+  test('does not substitute another word for a mistyped labelled code', () => {
+    expect(findInviteCode('邀请码：AB3K7O 微信 wang88')).toBeNull();
   });
 
   test('does not choose between two different codes', () => {
