@@ -40,6 +40,10 @@ it.each([
   expect(await decodeSeconds(bytes)).toEqual(UNREADABLE);
 });
 
+it('refuses surround sound', async () => {
+  expect(await decodeSeconds(await encodeSamples(TONE, 'wav', 'aformat=cl=5.1'))).toEqual(UNREADABLE);
+});
+
 it('accepts a recording that overruns the limit by a second', async () => {
   expect(await decodeSeconds(await encodeSamples(TONE, 'wav'), TONE_MS - 1000)).toBe(8);
 });
