@@ -131,3 +131,12 @@ it('resets the audio mode when the recorder cannot be prepared', async () => {
   await expect(result).rejects.toThrow('Microphone is busy');
   expect(setAudioModeAsync).toHaveBeenLastCalledWith(expect.objectContaining({ allowsRecording: false }));
 });
+
+it('resets a prepared recorder that fails to start', async () => {
+  const { recorder, result } = startRecording();
+  recorder.record.mockImplementation(() => {
+    throw new Error('start failed');
+  });
+  await expect(result).rejects.toThrow('start failed');
+  expect(recorder.stop).toHaveBeenCalledTimes(1);
+});

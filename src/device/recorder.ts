@@ -68,9 +68,7 @@ export async function recordSpeech(
 ): Promise<RecordingResult> {
   await setRecordingAllowed(true);
   try {
-    // Without the options argument, iOS reuses the previous recording's path.
-    await recorder.prepareToRecordAsync(SPEECH_RECORDING_OPTIONS);
-    recorder.record();
+    await startRecorder(recorder);
     const measurements = await meterUntilStop(recorder, options);
     // After a media services reset, iOS points `recorder.uri` at a new, empty file.
     const { mediaServicesDidReset } = recorder.getStatus();
@@ -79,6 +77,18 @@ export async function recordSpeech(
     return { ...measurements, uri: recorder.uri };
   } finally {
     await setRecordingAllowed(false);
+  }
+}
+
+async function startRecorder(recorder: AudioRecorder): Promise<void> {
+  // Without the options argument, iOS reuses the previous recording's path.
+  await recorder.prepareToRecordAsync(SPEECH_RECORDING_OPTIONS);
+  try {
+    recorder.record();
+  } catch (error) {
+    // Android throws while the microphone is busy, and rejects every later prepare until `stop` resets it.
+    await recorder.stop();
+    throw error;
   }
 }
 
