@@ -38,7 +38,7 @@ function createSharedStore<T>(key: string, listen: ListenFunction<T>): LiveStore
       mirrorKey: key,
       listen,
       state,
-      retry: startListener,
+      retry,
     });
     stopFunctionsByKey.set(key, () => {
       stopMirroredListener();

@@ -95,3 +95,12 @@ test('writes nothing to the mirror after it is stopped', async () => {
   await jest.runAllTimersAsync();
   expect(writeMirror).not.toHaveBeenCalled();
 });
+
+test('marks unchanged data as ready again after a reconnection', () => {
+  const { state, observer } = startListener();
+  const data = ['confirmed'];
+  observer.onData(data);
+  observer.onStale();
+  observer.onData(data);
+  expect(state.get()).toEqual({ status: 'ready', data });
+});

@@ -8,6 +8,7 @@ import {
 } from '../../../test/app/queueSteps';
 import { buildReadAloudTask, NOW } from '../../../test/builders';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../domain/durations';
+import type { ErrorCode } from '../../domain/errors';
 
 const LOG = { date: '2027-03-10', minutes: 20, note: '' };
 
@@ -145,6 +146,12 @@ describe('resuming', () => {
 });
 
 describe('refusals', () => {
+  async function submitRefusedTake(refusalCode: ErrorCode) {
+    phone.server.refusalCode = refusalCode;
+    await submitTake(app, 'take');
+    phone.server.refusalCode = null;
+  }
+
   async function resumeWithTask(task: typeof ASSIGNMENT.task) {
     await app.resumeRefusedRecords(await app.listRecords(), [{ ...ASSIGNMENT, task }]);
     await flushPromises();
@@ -153,9 +160,7 @@ describe('refusals', () => {
   it.each(['task-ended', 'task-revised', 'attempts-exhausted', 'not-found', 'family-removed'] as const)(
     'keeps work refused with %s and does not retry it',
     async (refusalCode) => {
-      phone.server.refusalCode = refusalCode;
-      await submitTake(app, 'take');
-      phone.server.refusalCode = null;
+      await submitRefusedTake(refusalCode);
       const relaunchedApp = phone.launchApp();
       await jest.advanceTimersByTimeAsync(HOUR_MS);
       expect(await relaunchedApp.listRecords()).toMatchObject([{ state: 'refused', refusalCode }]);
@@ -178,12 +183,26 @@ describe('refusals', () => {
     expect(await app.listRecords()).toMatchObject([{ state: 'refused', refusalCode: 'media-missing' }]);
   });
 
-  it('sends late work once the deadline is extended', async () => {
-    phone.server.refusalCode = 'task-ended';
-    await submitTake(app);
-    phone.server.refusalCode = null;
+  it('does not requeue the work of a child who is still removed', async () => {
+    await submitRefusedTake('family-removed');
+    await app.resumeRefusedRecords(await app.listRecords(), []);
+    expect(await app.listRecords()).toMatchObject([{ state: 'refused' }]);
+  });
+
+  it('sends the work of a removed child once the removal is undone', async () => {
+    await submitRefusedTake('family-removed');
+    await resumeWithTask(ASSIGNMENT.task);
+    expect(phone.server.submissions).toHaveLength(1);
+  });
+
+  it('does not requeue late work while the task is ended', async () => {
+    await submitRefusedTake('task-ended');
     await resumeWithTask(buildReadAloudTask({ deadline: NOW - HOUR_MS }));
     expect(phone.server.submissions).toEqual([]);
+  });
+
+  it('sends late work once the deadline is extended', async () => {
+    await submitRefusedTake('task-ended');
     await resumeWithTask(buildReadAloudTask({ deadline: NOW + DAY_MS }));
     expect(phone.server.submissions).toHaveLength(1);
   });
@@ -198,9 +217,7 @@ describe('refusals', () => {
   });
 
   it('does not requeue work made for an earlier revision', async () => {
-    phone.server.refusalCode = 'task-revised';
-    await submitTake(app);
-    phone.server.refusalCode = null;
+    await submitRefusedTake('task-revised');
     await resumeWithTask(buildReadAloudTask({ revision: 2 }));
     expect(phone.server.submissions).toEqual([]);
   });
