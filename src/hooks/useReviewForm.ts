@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useController, useForm, type UseFormReturn } from 'react-hook-form';
 
 import { reviewFormSchema, toReviewFormValues, type Review, type ReviewFormValues } from '../domain/review';
 import type { Attempt } from '../domain/statistics/studentWork';
@@ -18,7 +18,8 @@ const resolver = createFormResolver(reviewFormSchema);
 export function useReviewForm({ submission, report }: Attempt) {
   const savedValues = useMemo(() => toReviewFormValues(report), [report]);
   const form = useForm({ resolver, values: savedValues, resetOptions: { keepDirtyValues: true } });
-  const corrections = useWatch({ control: form.control, name: 'corrections' });
+  // Registered as one field. Otherwise `keepDirtyValues` merges the array by index and duplicates entries.
+  const corrections = useController({ control: form.control, name: 'corrections' }).field.value;
   const draftReport = useMemo(() => report && { ...report, corrections }, [report, corrections]);
 
   const saveAction = useAction(async (review: Review) => {
@@ -26,6 +27,9 @@ export function useReviewForm({ submission, report }: Attempt) {
     await saveReview(submission.id, review);
     // `keepValues` preserves anything typed while the request was pending.
     form.reset(submittedValues, { keepValues: true, keepDirtyValues: false });
+    // Parsing normalizes whitespace and key order, which a snapshot can change.
+    const currentReview = reviewFormSchema.safeParse(form.getValues()).data;
+    return { hasNewerEdits: JSON.stringify(currentReview) !== JSON.stringify(review) };
   });
 
   return { form, draftReport, saveAction };

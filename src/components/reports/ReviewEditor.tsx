@@ -62,9 +62,11 @@ export function ReviewEditor({
 
   function submitReview(onSaved?: () => void) {
     return form.handleSubmit(async (review) => {
-      if (!(await saveAction.run(review)).ok) return;
+      const result = await saveAction.run(review);
+      if (!result.ok) return;
       showSnackbar(t('reports.review.saved', { name: student.name }));
-      onSaved?.();
+      // `onSaved` unmounts the form, which would discard input entered during the request.
+      if (!result.value.hasNewerEdits && navigation.isFocused()) onSaved?.();
     })();
   }
 

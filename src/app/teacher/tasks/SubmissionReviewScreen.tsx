@@ -19,15 +19,7 @@ export function SubmissionReviewScreen(props: ScreenProps<'SubmissionReview'>) {
   const liveOverview = useTaskSummary(taskId);
   const overview = getLiveData(liveOverview);
   const work = overview?.summary.submitted.find(({ student }) => student.id === studentId);
-  if (overview && work)
-    return (
-      <ReviewSequence
-        {...props}
-        overview={overview}
-        work={work}
-        isConfirmed={liveOverview.status === 'ready'}
-      />
-    );
+  if (overview && work) return <ReviewSequence {...props} overview={overview} work={work} />;
 
   return (
     <Screen title={t('reports.review.title')}>
@@ -47,12 +39,10 @@ export function SubmissionReviewScreen(props: ScreenProps<'SubmissionReview'>) {
 interface ReviewSequenceProps extends ScreenProps<'SubmissionReview'> {
   overview: TaskOverview;
   work: SubmittedWork;
-  /** False while `overview` comes from the cache. */
-  isConfirmed: boolean;
 }
 
 /** Chooses the attempt to show, and the student that "Save and next" opens. */
-function ReviewSequence({ route: { params }, navigation, overview, work, isConfirmed }: ReviewSequenceProps) {
+function ReviewSequence({ route: { params }, navigation, overview, work }: ReviewSequenceProps) {
   const baselines = useBaselines(overview.task);
   const [savedStudentIds, setSavedStudentIds] = useState<string[]>([]);
   const visitedStudentIds = [...savedStudentIds, work.student.id];
@@ -62,8 +52,8 @@ function ReviewSequence({ route: { params }, navigation, overview, work, isConfi
 
   // Pinning the attempt keeps a resubmission from replacing the form while the teacher types.
   useEffect(() => {
-    if (isConfirmed && params.attempt === undefined) navigation.setParams({ attempt: latestNumber });
-  }, [isConfirmed, params.attempt, latestNumber, navigation]);
+    if (params.attempt === undefined) navigation.setParams({ attempt: latestNumber });
+  }, [params.attempt, latestNumber, navigation]);
 
   function openWork({ student, latestAttempt }: SubmittedWork) {
     setSavedStudentIds(visitedStudentIds);
