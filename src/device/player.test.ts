@@ -137,3 +137,10 @@ it('stays failed after a later status without an error', () => {
   act(() => nativePlayer.emitStatus());
   expect(result.current.hasFailed).toBe(true);
 });
+
+it('seeks to startMs once it has loaded', () => {
+  const nativePlayer = new FakeNativePlayer();
+  nativePlayersByUri.set('renewed.m4a', nativePlayer);
+  renderHook(() => usePlayer('renewed.m4a', { startMs: 4000 }));
+  expect(nativePlayer.currentTime).toBe(4);
+});

@@ -28,6 +28,8 @@ export interface Player {
 interface PlayerOptions {
   /** Used until the file reports its duration. A browser's WebM recording does not declare one. */
   durationMs?: number;
+  /** The position to seek to once `uri` has loaded. */
+  startMs?: number;
 }
 
 const mountedPlayers = new Set<AudioPlayer>();
@@ -52,6 +54,8 @@ export function usePlayer(uri: string | null, options: PlayerOptions = {}): Play
   const [spanEndMs, setSpanEndMs] = useState<number | null>(null);
   const [failedPlayerId, setFailedPlayerId] = useState<string | null>(null);
   const durationMs = status.duration > 0 ? status.duration * SECOND_MS : (options.durationMs ?? 0);
+  // Android clears `isLoaded` while it buffers after a seek, but keeps the duration.
+  const isLoaded = uri !== null && (status.isLoaded || status.duration > 0);
 
   // Only one status event carries an error; the next one resets it to null.
   useEventListener(player, 'playbackStatusUpdate', ({ error }) => {
@@ -68,6 +72,10 @@ export function usePlayer(uri: string | null, options: PlayerOptions = {}): Play
   useEffect(() => {
     player.setPlaybackRate(rate, 'high');
   }, [player, rate]);
+
+  useEffect(() => {
+    if (isLoaded && options.startMs) void player.seekTo(options.startMs / SECOND_MS, 0, 0);
+  }, [player, isLoaded, options.startMs]);
 
   // Status events are too sparse to end a span on time, so each one reschedules a timer.
   useEffect(() => {
@@ -104,8 +112,7 @@ export function usePlayer(uri: string | null, options: PlayerOptions = {}): Play
   return {
     isPlaying: status.playing,
     isPlayingSpan: status.playing && spanEndMs !== null,
-    // Android clears `isLoaded` while it buffers after a seek, but keeps the duration.
-    isLoaded: uri !== null && (status.isLoaded || status.duration > 0),
+    isLoaded,
     hasFailed: uri !== null && failedPlayerId === player.id,
     positionMs: status.currentTime * SECOND_MS,
     durationMs,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePlayer } from '../../device/player';
 import type { AudioSpan } from '../../domain/audioSpans';
+import type { ActionResult } from '../../hooks/useAction';
 import { useSnackbarAction } from '../../hooks/useSnackbarAction';
 import { getMediaStore } from '../../services/mediaService';
 import { IconButton } from '../ui/IconButton';
@@ -21,9 +22,11 @@ export function SpanPlayButton({ mediaKey, span, label }: SpanPlayButtonProps) {
   const showSnackbar = useSnackbar();
   const [source, setSource] = useState<{ mediaKey: string; url: string } | null>(null);
 
-  const loadSource = useSnackbarAction(async () =>
-    setSource({ mediaKey, url: await getMediaStore().getUrl(mediaKey) }),
-  );
+  const loadSource = useSnackbarAction(async () => {
+    const url = await getMediaStore().getUrl(mediaKey);
+    setSource({ mediaKey, url });
+    return url;
+  });
 
   function handleFailure() {
     setSource(null);
@@ -40,15 +43,25 @@ export function SpanPlayButton({ mediaKey, span, label }: SpanPlayButtonProps) {
         onPress={loadSource.run}
       />
     );
-  return <LoadedSpanButton url={source.url} span={span} label={label} onFailure={handleFailure} />;
+  return (
+    <LoadedSpanButton
+      key={source.url}
+      url={source.url}
+      span={span}
+      label={label}
+      renewUrl={loadSource.run}
+      onFailure={handleFailure}
+    />
+  );
 }
 
 interface LoadedSpanButtonProps extends Omit<SpanPlayButtonProps, 'mediaKey'> {
   url: string;
+  renewUrl: () => Promise<ActionResult<string>>;
   onFailure: () => void;
 }
 
-function LoadedSpanButton({ url, span, label, onFailure }: LoadedSpanButtonProps) {
+function LoadedSpanButton({ url, span, label, renewUrl, onFailure }: LoadedSpanButtonProps) {
   const { t } = useTranslation();
   const player = usePlayer(url);
   usePauseOnBlur(player);
@@ -62,9 +75,15 @@ function LoadedSpanButton({ url, span, label, onFailure }: LoadedSpanButtonProps
     if (player.hasFailed) onFailure();
   }, [player.hasFailed, onFailure]);
 
+  /** `url` may have expired since the first press. A new URL remounts this component, which plays on load. */
+  async function replaySpan() {
+    const result = await renewUrl();
+    if (result.ok && result.value === url) await player.playSpan(span);
+  }
+
   if (player.isPlaying)
     return (
       <IconButton icon="pause" variant="filled" label={t('common.player.pause')} onPress={player.pause} />
     );
-  return <IconButton icon="volume-2" variant="tinted" label={label} onPress={() => player.playSpan(span)} />;
+  return <IconButton icon="volume-2" variant="tinted" label={label} onPress={replaySpan} />;
 }

@@ -1,12 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePlayer, type Player } from '../../device/player';
-import { useMediaUrl } from '../../hooks/useMediaUrl';
-import { getLiveData } from '../../services/live';
+import type { Player } from '../../device/player';
 import { ErrorNotice } from '../ui/ErrorNotice';
 import { Notice } from '../ui/Notice';
 import { PlayerControls } from './PlayerControls';
+import { useStoredPlayer } from './useStoredPlayer';
 
 interface StoredRecordingProps {
   mediaKey: string | null;
@@ -17,7 +16,7 @@ interface StoredRecordingProps {
 
 /** Plays a submitted recording. */
 export function StoredRecording(props: StoredRecordingProps) {
-  // Playback usually fails because the URL has expired. Remounting requests a new one.
+  // A failed native player does not recover. Remounting creates a new one.
   const [reloadCount, setReloadCount] = useState(0);
   return <RecordingSession key={reloadCount} {...props} onReload={() => setReloadCount(reloadCount + 1)} />;
 }
@@ -29,8 +28,7 @@ function RecordingSession({
   onReload,
 }: StoredRecordingProps & { onReload: () => void }) {
   const { t } = useTranslation();
-  const url = useMediaUrl(mediaKey);
-  const player = usePlayer(getLiveData(url) ?? null, { durationMs });
+  const { url, player } = useStoredPlayer(mediaKey, durationMs);
 
   function renderControls() {
     if (url.status !== 'failed') return <PlayerControls player={player} showRate onRetry={onReload} />;
