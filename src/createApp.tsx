@@ -1,4 +1,4 @@
-import type { ComponentType, ReactNode } from 'react';
+import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -11,7 +11,7 @@ import { initializeFirebase, type FirebaseSettings } from './firebase/app';
 import { initializeI18n } from './i18n';
 import { setAppConfig, type AppConfig } from './services/appConfig';
 import { getDeviceLanguage, restoreLanguage } from './services/languageService';
-import { startLinkMonitor } from './services/linkService';
+import { openLaunchLink, startLinkMonitor } from './services/linkService';
 import { startSessionMonitor } from './services/sessionService';
 
 export interface AppOptions extends AppConfig {
@@ -27,10 +27,15 @@ export function createApp({ firebase, overlay, ...config }: AppOptions): Compone
   initializeI18n(getDeviceLanguage());
   startNetworkMonitor();
   startSessionMonitor();
+  startLinkMonitor();
   void restoreLanguage();
-  void startLinkMonitor();
 
   return function App() {
+    // Android can start a new activity in a running process. Its link remounts the root and emits no event.
+    useEffect(() => {
+      void openLaunchLink();
+    }, []);
+
     return (
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <AppFrame>

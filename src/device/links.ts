@@ -1,10 +1,13 @@
 import { addEventListener, getInitialURL } from 'expo-linking';
 
-/** Calls `listener` with the URL that launched the app, if any, and then with each URL opened later. */
-export async function listenForUrls(listener: (url: string) => void): Promise<void> {
+/** Resolves to the URL that launched the app, or its current Android activity. */
+export function getLaunchUrl(): Promise<string | null> {
+  return getInitialURL();
+}
+
+/** Calls `listener` with each URL that is opened while the app is running. */
+export function listenForUrls(listener: (url: string) => void): void {
   addEventListener('url', (event) => listener(event.url));
-  const initialUrl = await getInitialURL();
-  if (initialUrl) listener(initialUrl);
 }
 
 /** A phone has no address bar, so there is nothing to reset. */

@@ -1,7 +1,9 @@
-/** In a browser, every link starts a new page load. */
-export async function listenForUrls(listener: (url: string) => void): Promise<void> {
-  listener(window.location.href);
+export async function getLaunchUrl(): Promise<string | null> {
+  return window.location.href;
 }
+
+/** In a browser, every link starts a new page load. */
+export function listenForUrls(): void {}
 
 /** Clears the screen path from the address bar, so that the next navigator starts on the home screen. */
 export function resetLocation(): void {

@@ -1,15 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addEventListener, getInitialURL } from 'expo-linking';
 
-import { clearStoredInvite, openLink, pendingLinkStore, startLinkMonitor } from './linkService';
+import {
+  clearStoredInvite,
+  openLaunchLink,
+  openLink,
+  pendingLinkStore,
+  startLinkMonitor,
+} from './linkService';
 
 jest.mock('expo-linking', () => ({ addEventListener: jest.fn(), getInitialURL: jest.fn() }));
 
 async function restartApp(initialUrl = null) {
   pendingLinkStore.set(null);
-  addEventListener.mockClear();
   getInitialURL.mockResolvedValue(initialUrl);
-  await startLinkMonitor();
+  await openLaunchLink();
 }
 
 beforeEach(() => AsyncStorage.clear());
@@ -20,7 +25,7 @@ test('receives the invite link that launched the app', async () => {
 });
 
 test('receives a link opened while the app is in the background', async () => {
-  await restartApp();
+  startLinkMonitor();
   const [, handleUrl] = addEventListener.mock.calls[0];
   handleUrl({ url: 'inksprout://task/task-1/student-1' });
   expect(pendingLinkStore.get()).toEqual({ kind: 'task', taskId: 'task-1', studentId: 'student-1' });

@@ -1,4 +1,4 @@
-import { listenForUrls } from '../device/links';
+import { getLaunchUrl, listenForUrls } from '../device/links';
 import { readJson, removeJson, writeJson } from '../device/storage';
 import { parseAppLink, type AppLink } from '../domain/links';
 import { createStore } from './store';
@@ -15,11 +15,15 @@ export function openLink(url: string): void {
   pendingLinkStore.set(link);
 }
 
-/** Restores the invite that was open before a restart, then listens for links. A new link replaces it. */
-export async function startLinkMonitor(): Promise<void> {
-  const code = await readJson(INVITE_STORAGE_KEY);
+export function startLinkMonitor(): void {
+  listenForUrls(openLink);
+}
+
+/** Opens the link that launched the app, or else the invite that was open before a restart. */
+export async function openLaunchLink(): Promise<void> {
+  const [launchUrl, code] = await Promise.all([getLaunchUrl(), readJson(INVITE_STORAGE_KEY)]);
   if (typeof code === 'string') pendingLinkStore.set({ kind: 'invite', code });
-  await listenForUrls(openLink);
+  if (launchUrl) openLink(launchUrl);
 }
 
 /** Stops the stored invite from reopening after a restart. */
