@@ -31,6 +31,9 @@ import { ParentTabs, TeacherTabs } from './tabs';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
+/** iOS 26 starts the back gesture anywhere by default, which conflicts with dragging the audio slider. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function RootNavigator({ role }: { role: Role | null }) {
   const { t } = useTranslation();
   const navigationRef = useNavigationContainerRef<RootStackParams>();
@@ -56,7 +59,7 @@ export function RootNavigator({ role }: { role: Role | null }) {
       documentTitle={{ formatter: () => t('common.appName') }}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {role === null && <Stack.Screen name="RoleChoice" component={RoleChoiceScreen} />}
         {role === 'teacher' && (
           <>
