@@ -1,4 +1,4 @@
-import { buildFlower, buildReport, buildSubmission, buildWorkRecords } from '../../test/builders';
+import { buildFlower, buildReport, buildSubmission, buildWorkRecords, NOW } from '../../test/builders';
 import { findPreviousReport, isProvisionalScore, listFamilyResults, listScoreTrends } from './results';
 
 function buildResults(records: Parameters<typeof buildWorkRecords>[0]) {
@@ -62,12 +62,21 @@ describe('listScoreTrends', () => {
     const reports = [50, 60, 70, 80, 90, 100].map((aiScore) =>
       buildReport('a', { taskId: `task-${aiScore}`, aiScore, submittedAt: aiScore }),
     );
-    const [trend] = listScoreTrends(buildResults({ reports }));
+    const [trend] = listScoreTrends(buildResults({ reports }), NOW);
     expect(trend?.reports.map((report) => report.finalScore)).toEqual([60, 70, 80, 90, 100]);
+  });
+
+  it('leaves out a provisional score', () => {
+    const logSummary = { metDayCount: 1, taskDayCount: 5, finalAt: NOW + 1 };
+    const reports = [
+      buildReport('a', { taskId: 'ended', type: 'book_reading' }),
+      buildReport('a', { taskId: 'active', type: 'book_reading', logSummary }),
+    ];
+    expect(listScoreTrends(buildResults({ reports }), NOW)).toEqual([]);
   });
 
   it('does not join scores of different task types', () => {
     const reports = [buildReport('a'), buildReport('a', { taskId: 'other', type: 'handwriting' })];
-    expect(listScoreTrends(buildResults({ reports }))).toEqual([]);
+    expect(listScoreTrends(buildResults({ reports }), NOW)).toEqual([]);
   });
 });

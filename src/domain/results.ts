@@ -63,13 +63,13 @@ export interface ScoreTrend {
   reports: ScoredReport[];
 }
 
-/** Returns the latest counted scores of each task type that has enough of them. `results` is newest first. */
-export function listScoreTrends(results: readonly FamilyResult[]): ScoreTrend[] {
+/** Returns the latest final scores of each task type that has enough of them. `results` is newest first. */
+export function listScoreTrends(results: readonly FamilyResult[], now: EpochMs): ScoreTrend[] {
   const countedReports = results.flatMap((result) => result.countedReport ?? []);
   return TASK_TYPES.map((type) => ({
     type,
     reports: countedReports
-      .filter((report) => report.type === type)
+      .filter((report) => report.type === type && !isProvisionalScore(report, now))
       .slice(0, MAX_TREND_LENGTH)
       .reverse(),
   })).filter(({ reports }) => reports.length >= MIN_TREND_LENGTH);

@@ -41,7 +41,7 @@ export function ResultList({ student, onOpenTasks }: ResultListProps) {
   return (
     <LiveContent padded live={paging.live}>
       {(results) => {
-        const trends = listScoreTrends(results);
+        const trends = listScoreTrends(results, now);
         return (
           <FlatList
             data={results}

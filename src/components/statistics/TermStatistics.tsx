@@ -77,7 +77,7 @@ export function TermStatistics({ tasks, records, exportTitle, now }: TermStatist
             loading={exporting.isPending}
             onPress={exporting.run}
           />
-          <MostImprovedCard improvements={listMostImproved(statistics.roster, now)} />
+          <MostImprovedCard improvements={listMostImproved(statistics.roster)} />
           <WithoutFlowerCard students={listWithoutRecentFlower(records, now)} />
           <SectionHeader title={t('statistics.taskAverages')} />
         </View>

@@ -22,11 +22,12 @@ interface SubmittedRowProps {
   work: SubmittedWork;
   /** True for a row that arrived while the list was on screen. */
   isNew: boolean;
+  isProvisional: boolean;
 }
 
 /** Has the same height in every state, so a change to one row never moves another. */
 export const SubmittedRow = memo(
-  function SubmittedRow({ work, isNew }: SubmittedRowProps) {
+  function SubmittedRow({ work, isNew, isProvisional }: SubmittedRowProps) {
     const navigation = useNavigation();
     const { student, countedReport, flower } = work;
     const { taskId } = work.latestAttempt.submission;
@@ -39,15 +40,18 @@ export const SubmittedRow = memo(
         action={<FlowerToggle taskId={taskId} student={student} hasFlower={flower !== null} />}
         onPress={() => navigation.navigate('SubmissionReview', { taskId, studentId: student.id })}
       >
-        <DetailLine work={work} isNew={isNew} />
+        <DetailLine work={work} isNew={isNew} isProvisional={isProvisional} />
       </ListRow>
     );
     return isNew ? <Entrance>{row}</Entrance> : row;
   },
-  (previous, next) => previous.isNew === next.isNew && isSameWork(previous.work, next.work),
+  (previous, next) =>
+    previous.isNew === next.isNew &&
+    previous.isProvisional === next.isProvisional &&
+    isSameWork(previous.work, next.work),
 );
 
-function DetailLine({ work, isNew }: SubmittedRowProps) {
+function DetailLine({ work, isNew, isProvisional }: SubmittedRowProps) {
   const { t } = useTranslation();
   const { attempt, submittedAt } = work.latestAttempt.submission;
   const flag = findFlag(work, isNew);
@@ -61,6 +65,7 @@ function DetailLine({ work, isNew }: SubmittedRowProps) {
           {' · '}
         </>
       )}
+      {isProvisional && `${t('reports.provisional')} · `}
       {formatShortTime(submittedAt)}
       {attempt > 1 && ` · ${t('common.attempt', { attempt })}`}
     </Text>

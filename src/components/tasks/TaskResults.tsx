@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { getNextReminderTime } from '../../domain/reminders';
+import { isProvisionalScore } from '../../domain/results';
 import { getBoardState } from '../../domain/statistics/board';
 import { isSubmittedWork, type StudentWork } from '../../domain/statistics/studentWork';
 import { getTaskStatus } from '../../domain/taskSchedule';
@@ -52,7 +53,13 @@ export function TaskResults({ overview, list, now, selectedIds, onSelect }: Task
 
   function renderRow(work: StudentWork) {
     if (filter.tab === 'submitted' && isSubmittedWork(work)) {
-      return <SubmittedRow work={work} isNew={order.recentIds.includes(work.student.id)} />;
+      return (
+        <SubmittedRow
+          work={work}
+          isNew={order.recentIds.includes(work.student.id)}
+          isProvisional={work.countedReport !== null && isProvisionalScore(work.countedReport, now)}
+        />
+      );
     }
     return (
       <NotSubmittedRow

@@ -45,7 +45,7 @@ test('summarizeClass leaves an active task out of the overall completion', () =>
 describe('listMostImproved', () => {
   it('lists rising students, largest gain first', () => {
     const { roster } = summarizeScores(poems, { a: [80, 85], b: [60, 90], c: [90, 70], d: [50] });
-    expect(listMostImproved(roster, NOW)).toMatchObject([
+    expect(listMostImproved(roster)).toMatchObject([
       { student: { id: 'b' }, earlierAverage: 60, laterAverage: 90, gain: 30 },
       { student: { id: 'a' }, gain: 5 },
     ]);
@@ -53,12 +53,18 @@ describe('listMostImproved', () => {
 
   it('does not compare scores of different task types', () => {
     const tasks = [buildBookTask({ id: 'book', endedAt: NOW }), buildReadAloudTask()];
-    expect(listMostImproved(summarizeScores(tasks, { a: [60, 95] }).roster, NOW)).toEqual([]);
+    expect(listMostImproved(summarizeScores(tasks, { a: [60, 95] }).roster)).toEqual([]);
   });
 
   it('ignores the provisional score of an active book task', () => {
     const tasks = [buildBookTask({ id: 'ended', endedAt: NOW }), buildBookTask({ id: 'active' })];
-    expect(listMostImproved(summarizeScores(tasks, { a: [60, 95] }).roster, NOW)).toEqual([]);
+    const logSummary = { metDayCount: 4, taskDayCount: 5, finalAt: NOW + DAY_MS };
+    const reports = [
+      buildReport('a', { taskId: 'ended', aiScore: 60 }),
+      buildReport('a', { taskId: 'active', aiScore: 85, logSummary }),
+    ];
+    const { roster } = summarizeClass(tasks, { students: [buildStudent('a')], reports, flowers: [] }, NOW);
+    expect(listMostImproved(roster)).toEqual([]);
   });
 });
 

@@ -63,24 +63,16 @@ export interface TermImprovement {
 }
 
 /** Returns the students whose later scores exceed their earlier ones, largest gain first. */
-export function listMostImproved(roster: readonly StudentStatistics[], now: EpochMs): TermImprovement[] {
+export function listMostImproved(roster: readonly StudentStatistics[]): TermImprovement[] {
   return roster
-    .flatMap((statistics) => computeTermImprovement(statistics, now) ?? [])
+    .flatMap((statistics) => computeTermImprovement(statistics) ?? [])
     .filter(({ gain }) => gain >= MIN_TERM_GAIN)
     .sort((a, b) => b.gain - a.gain);
 }
 
-/**
- * Splits each task type's scores into equal halves, so a change in the mix of types is not read as a gain.
- * The score of an unfinished book task is provisional and is left out.
- */
-function computeTermImprovement(
-  { student, scoredResults }: StudentStatistics,
-  now: EpochMs,
-): TermImprovement | null {
-  const trends = listTrends(
-    scoredResults.filter(({ task }) => task.type !== 'book_reading' || getTaskStatus(task, now) === 'ended'),
-  );
+/** Splits each task type's scores into equal halves, so a change in the mix of types is not read as a gain. */
+function computeTermImprovement({ student, scoredResults }: StudentStatistics): TermImprovement | null {
+  const trends = listTrends(scoredResults);
   const earlierMean = computeAverageResult(
     trends.flatMap(({ results }) => results.slice(0, Math.floor(results.length / 2))),
   );

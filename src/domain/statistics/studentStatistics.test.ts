@@ -48,6 +48,13 @@ test('listTrends has one series per task type with a score', () => {
   ]);
 });
 
+test('listTrends leaves out a provisional score', () => {
+  const logSummary = { metDayCount: 1, taskDayCount: 5, finalAt: NOW + 1 };
+  const bookReports = [buildReport('a', { taskId: 'book', logSummary })];
+  const { scoredResults } = summarizeStudent(buildStudent('a'), tasks, bookReports, [], NOW);
+  expect(listTrends(scoredResults)).toEqual([]);
+});
+
 describe('listRecurringCharacters', () => {
   const buildAttempts = (...wrongIndexLists: number[][]) =>
     wrongIndexLists.map((wrongIndexes, index) =>

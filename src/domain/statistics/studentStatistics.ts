@@ -1,5 +1,6 @@
 import { TASK_TYPES, type Flower, type Report, type Student, type Task, type TaskType } from '../entities';
 import { findCountedReport } from '../reports';
+import { isProvisionalScore } from '../results';
 import { getTaskEndTime, getTaskStatus } from '../taskSchedule';
 import type { EpochMs } from '../time';
 import { computeAverage, computePercent, groupBy } from './aggregates';
@@ -11,6 +12,7 @@ export interface TaskResult {
   task: Task;
   /** Null without a scored attempt. */
   score: number | null;
+  isProvisional: boolean;
   hasFlower: boolean;
 }
 
@@ -39,11 +41,15 @@ export function summarizeStudent(
   const flowerTaskIds = new Set(flowers.map((flower) => flower.taskId));
   const results = tasks
     .filter((task) => getTaskEndTime(task) > student.joinedAt)
-    .map((task) => ({
-      task,
-      score: findCountedReport(reportsByTaskId.get(task.id) ?? [])?.finalScore ?? null,
-      hasFlower: flowerTaskIds.has(task.id),
-    }));
+    .map((task): TaskResult => {
+      const report = findCountedReport(reportsByTaskId.get(task.id) ?? []);
+      return {
+        task,
+        score: report?.finalScore ?? null,
+        isProvisional: report !== null && isProvisionalScore(report, now),
+        hasFlower: flowerTaskIds.has(task.id),
+      };
+    });
   const scoredResults = results.filter((result): result is ScoredResult => result.score !== null);
   const dueResults = results.filter(
     ({ task, score }) => score !== null || getTaskStatus(task, now) === 'ended',
@@ -67,11 +73,11 @@ export interface Trend {
   results: ScoredResult[];
 }
 
-/** Returns one trend for each task type that has a score. */
+/** Returns one trend for each task type that has a final score. A provisional one would read as a drop. */
 export function listTrends(scoredResults: readonly ScoredResult[]): Trend[] {
   return TASK_TYPES.map((type) => ({
     type,
-    results: scoredResults.filter(({ task }) => task.type === type),
+    results: scoredResults.filter(({ task, isProvisional }) => task.type === type && !isProvisional),
   })).filter(({ results }) => results.length > 0);
 }
 

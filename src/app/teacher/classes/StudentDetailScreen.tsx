@@ -27,14 +27,19 @@ export function StudentDetailScreen({ route, navigation }: ScreenProps<'StudentD
   // The roster is already loaded, so the header does not wait for the statistics.
   const student = getLiveData(useTeacherStudents())?.find(({ id }) => id === studentId);
 
-  function renderResult({ task, score, hasFlower }: TaskResult) {
+  function renderResult({ task, score, isProvisional, hasFlower }: TaskResult) {
     const isActive = getTaskStatus(task, now) === 'active';
     const date = isActive ? t('common.taskStatuses.active') : formatDate(task.startsAt, now);
+    const details = [
+      date,
+      score === null && t('statistics.noScore'),
+      isProvisional && t('reports.provisional'),
+    ];
     return (
       <ListRow
         testID="student-result-row"
         title={task.title}
-        subtitle={score === null ? `${date} · ${t('statistics.noScore')}` : date}
+        subtitle={details.filter(Boolean).join(' · ')}
         leading={<TaskTypeIcon type={task.type} />}
         trailing={
           <View style={layout.row}>

@@ -111,3 +111,12 @@ test('with 96 students, one result re-renders only its own row and the totals', 
   expect(screen.getByLabelText('Completion 100%')).toBeOnTheScreen();
   expect(screen.getByLabelText('Average 80.2')).toBeOnTheScreen();
 });
+
+test('a score that daily logs can still change is labelled provisional', () => {
+  const logSummary = { metDayCount: 1, taskDayCount: 5, finalAt: NOW + 1 };
+
+  addDocument('submissions', buildSubmission(LAST_STUDENT_ID));
+  addDocument('reports', buildReport(LAST_STUDENT_ID, { logSummary }));
+
+  expect(screen.getByText(/Provisional/)).toBeOnTheScreen();
+});
