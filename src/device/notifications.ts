@@ -5,6 +5,7 @@ import type { PushToken } from '../domain/entities';
 
 export type DeviceToken = Pick<PushToken, 'token' | 'platform'>;
 
+/** Must equal `defaultChannel` in app.json, which FCM uses while the app is in the background. */
 const ANDROID_CHANNEL_ID = 'default';
 
 /** Shows the system prompt if the user has not answered it yet. `channelName` appears in Android's settings. */
@@ -30,6 +31,11 @@ export async function getDeviceToken(): Promise<DeviceToken | null> {
 /** Stops delivery to this device until `getDeviceToken` is called again. */
 export function revokeDeviceToken(): Promise<void> {
   return Notifications.unregisterForNotificationsAsync();
+}
+
+/** Removes this app's delivered notifications from the system tray. */
+export function dismissNotifications(): Promise<void> {
+  return Notifications.dismissAllNotificationsAsync();
 }
 
 /**

@@ -10,6 +10,8 @@ export async function getDeviceToken(): Promise<DeviceToken | null> {
 
 export async function revokeDeviceToken(): Promise<void> {}
 
+export async function dismissNotifications(): Promise<void> {}
+
 export function subscribeToNotificationLinks(): () => void {
   return () => {};
 }

@@ -1,4 +1,5 @@
 import { resetLocation } from '../device/links';
+import { dismissNotifications } from '../device/notifications';
 import { signOutOfFirebase } from '../firebase/auth';
 import { stopAllListeners } from './liveStores';
 import { clearMediaUrls } from './mediaService';
@@ -22,5 +23,6 @@ export function clearDataOnSessionEnd(userId: string): () => void {
     clearMediaUrls();
     resetLocation();
     void clearMirror();
+    void dismissNotifications();
   });
 }
