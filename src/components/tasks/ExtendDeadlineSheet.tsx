@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { validateExtension } from '../../domain/deadlineExtension';
-import { DAY_MS } from '../../domain/durations';
+import { listExtensionShortcuts, validateExtension } from '../../domain/deadlineExtension';
 import type { Task } from '../../domain/entities';
 import { getTaskStatus } from '../../domain/taskSchedule';
 import type { EpochMs } from '../../domain/time';
@@ -19,26 +18,16 @@ import { useSnackbar } from '../ui/SnackbarProvider';
 import { Text } from '../ui/Text';
 import { formatSchedule } from './formatSchedule';
 
-const SHORTCUT_DAY_COUNTS = [1, 2, 7];
-
 interface ExtendDeadlineSheetProps {
   task: Task;
   now: EpochMs;
   onClose: () => void;
 }
 
-/** Returns the `dayCount`-th recurrence of the deadline's time of day after both the deadline and `now`. */
-function addDaysToDeadline(deadline: EpochMs, dayCount: number, now: EpochMs): EpochMs {
-  const elapsedDayCount = Math.max(0, Math.floor((now - deadline) / DAY_MS));
-  return deadline + (elapsedDayCount + dayCount) * DAY_MS;
-}
-
 export function ExtendDeadlineSheet({ task, now, onClose }: ExtendDeadlineSheetProps) {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
-  const shortcuts = SHORTCUT_DAY_COUNTS.map((dayCount) =>
-    addDaysToDeadline(task.deadline, dayCount, now),
-  ).filter((time) => validateExtension(task, time, now) === null);
+  const shortcuts = listExtensionShortcuts(task, now);
   const [deadline, setDeadline] = useState(shortcuts[0] ?? task.deadline);
   const deadlineError = validateExtension(task, deadline, now);
   const saving = useAction(async () => {
