@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from '../../theme/layout';
 import { colors, radii, space } from '../../theme/tokens';
+import { ConfirmRequestContext } from './ConfirmProvider';
 import { Entrance } from './Entrance';
 import { HeaderColorContext } from './headerColor';
 import { IconButton } from './IconButton';
@@ -36,6 +37,14 @@ export function BottomSheet({
 }: BottomSheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const confirmRequest = useContext(ConfirmRequestContext);
+
+  /** A native modal consumes Android's back button, so the sheet forwards it to a dialog that covers it. */
+  function closeTopLayer() {
+    if (confirmRequest) confirmRequest.respond(false);
+    else onClose();
+  }
+
   return (
     <Modal
       transparent
@@ -43,7 +52,7 @@ export function BottomSheet({
       navigationBarTranslucent
       aria-label={title}
       visible={visible}
-      onRequestClose={onClose}
+      onRequestClose={closeTopLayer}
       onDismiss={onDismiss}
     >
       <HeaderColorContext value={null}>

@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useState, type PropsWithChildren } from 'react';
+import { createContext, useCallback, useContext, useRef, useState, type PropsWithChildren } from 'react';
 import { Keyboard } from 'react-native';
 
 export interface ConfirmOptions {
@@ -21,10 +21,14 @@ export const ConfirmRequestContext = createContext<ConfirmRequest | null>(null);
 
 export function ConfirmProvider({ children }: PropsWithChildren) {
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
+  const resolveLatestRef = useRef<((isConfirmed: boolean) => void) | null>(null);
 
   const confirm = useCallback<Confirm>((options) => {
     Keyboard.dismiss();
+    // A replaced request is cancelled, so that its caller does not stay pending.
+    resolveLatestRef.current?.(false);
     return new Promise((resolve) => {
+      resolveLatestRef.current = resolve;
       function respond(isConfirmed: boolean) {
         setRequest(null);
         resolve(isConfirmed);

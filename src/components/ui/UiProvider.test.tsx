@@ -55,3 +55,25 @@ it('shows the snackbar only inside an open sheet', async () => {
   expect(screen.getAllByText('Removed')).toHaveLength(1);
   expect(within(screen.UNSAFE_getByType(Modal)).getByText('Removed')).toBeOnTheScreen();
 });
+
+it('cancels a confirmation that another one replaces', async () => {
+  const onResult = jest.fn();
+  await renderAsync(<Triggers onResult={onResult} />, { wrapper: UiProvider });
+  const askButton = screen.getByRole('button', { name: 'Ask' });
+  await fireEventAsync.press(askButton);
+  await fireEventAsync.press(askButton);
+  expect(onResult.mock.calls).toEqual([[false]]);
+});
+
+it('closes the dialog, not the sheet under it, on the back button', async () => {
+  const onResult = jest.fn();
+  await renderAsync(
+    <BottomSheet visible title="Share" onClose={() => onResult('sheet closed')}>
+      <Triggers onResult={onResult} />
+    </BottomSheet>,
+    { wrapper: UiProvider },
+  );
+  await pressButton('Ask');
+  await fireEventAsync(screen.UNSAFE_getByType(Modal), 'requestClose');
+  expect(onResult.mock.calls).toEqual([[false]]);
+});
