@@ -8,7 +8,7 @@ export const reports = {
   provisional: '暂定',
   superseded: '这是之前的一次提交，成绩以第 {{attempt}} 次为准。',
   states: {
-    needsTeacher: '等老师来评分',
+    needsTeacher: '等老师评分',
     needsYou: '请您亲自评分',
     scoringForFamily: '作业已交给老师，通常不到一分钟就能出结果。也可以先离开，稍后在“成绩”里查看。',
     delayedForFamily: '作业已经收到，不用重新提交。',
@@ -57,8 +57,8 @@ export const reports = {
     noTerms: '复述里没有听到书中的人物或情节。',
   },
   notes: {
-    read_aloud: 'AI 参考分 = 准确度 × 50% + 流利度 × 20% + 完整度 × 30%。不评判声调。',
-    handwriting: 'AI 参考分是笔画、结构、整洁三项的平均分。不评判笔顺，也可能看不出多一笔、少一笔。',
+    read_aloud: 'AI 参考分 = 准确度 × 50% + 流利度 × 20% + 完整度 × 30%。声调不计入评分。',
+    handwriting: 'AI 参考分是笔画、结构、整洁三项的平均分。笔顺不计入评分，多一笔、少一笔也可能看不出来。',
     book_reading: 'AI 参考分 = 打卡完成度 × 60% + 复述相关度 × 40%。',
     model: '评分模型：{{model}}',
   },
@@ -83,7 +83,7 @@ export const reports = {
     saveAndFinish: '保存并完成',
     saved: '已保存对{{name}}的批阅',
     resubmitted: '您批阅后，学生又重新提交了一次。',
-    newerAttempt: '这位学生还有更新的一次提交。',
+    newerAttempt: '这位学生后来又提交过。',
     openAttempt: '查看第 {{attempt}} 次',
     verdict: '“{{char}}”的判定',
     correct: '正确',
