@@ -24,7 +24,7 @@ type WorkCollection = Parameters<typeof queries.work>[0];
 export interface AssignmentWork {
   /** The draft, queued or refused attempt on this phone. */
   local: { record: SubmissionRecord; status: LocalWorkStatus } | null;
-  /** Null while the submissions are loading. */
+  /** Null while the submissions are loading or have failed to load. */
   serverStatus: WorkStatus | null;
   attemptCount: number;
   /** The final score of the attempt that counts. */
@@ -78,10 +78,11 @@ export function useAssignmentWork(assignment: Assignment, now: EpochMs): Assignm
   );
   const isProvisional = latestStatus.kind === 'scored' && report !== null && isProvisionalScore(report, now);
   const serverStatus: WorkStatus = isProvisional ? { kind: 'provisional' } : latestStatus;
+  const isServerStatusKnown = 'data' in liveSubmissions || acknowledged.length > 0;
 
   return {
     local,
-    serverStatus: liveSubmissions.status === 'loading' ? null : serverStatus,
+    serverStatus: isServerStatusKnown ? serverStatus : null,
     attemptCount,
     score: report?.finalScore ?? null,
     hasFlower: Boolean(getLiveData(flowers)?.length),
