@@ -27,6 +27,7 @@ export interface DailyLogForm {
   isLogged: boolean;
   /** False once today is logged, until a date is selected again. */
   isExpanded: boolean;
+  hasUnsavedNote: boolean;
   saveLog: () => void;
 }
 
@@ -50,7 +51,8 @@ export function useDailyLogForm(
     values: { minutes: log?.minutes ?? assignment.task.dailyMinutes, note: log?.note ?? '' },
     resetOptions: { keepDirtyValues: true },
   });
-  useDiscardGuard(formState.dirtyFields.note === true);
+  const hasUnsavedNote = formState.dirtyFields.note === true;
+  useDiscardGuard(hasUnsavedNote);
 
   const save = useSnackbarAction(async (values: LogValues) => {
     await enqueueLog(assignment, { ...values, date });
@@ -66,6 +68,7 @@ export function useDailyLogForm(
     selectDate,
     isLogged: log !== undefined,
     isExpanded: selectedDate !== null || log === undefined,
+    hasUnsavedNote,
     saveLog: handleSubmit(save.run),
   };
 }

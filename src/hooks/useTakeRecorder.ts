@@ -30,8 +30,17 @@ interface RunningTake {
   completion: Promise<void>;
 }
 
+interface TakeRecorderOptions {
+  /** True while a discard confirmation on the same screen decides whether the screen closes. */
+  hasUnsavedInput?: boolean;
+}
+
 /** Records takes into the assignment's draft. Leaving the screen stops the recording and keeps it. */
-export function useTakeRecorder(assignment: Assignment, maxDurationMs: number): TakeRecorder {
+export function useTakeRecorder(
+  assignment: Assignment,
+  maxDurationMs: number,
+  { hasUnsavedInput = false }: TakeRecorderOptions = {},
+): TakeRecorder {
   const navigation = useNavigation();
   const recorder = useSpeechRecorder();
   const microphone = useMicrophonePermission();
@@ -75,7 +84,7 @@ export function useTakeRecorder(assignment: Assignment, maxDurationMs: number): 
   usePreventRemove(phase !== 'idle', async ({ data }) => {
     runningTake.current?.stopController.abort();
     await runningTake.current?.completion;
-    navigation.dispatch(data.action);
+    if (!hasUnsavedInput) navigation.dispatch(data.action);
   });
 
   useEffect(() => {

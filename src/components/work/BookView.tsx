@@ -43,9 +43,11 @@ export function BookView(props: TaskViewProps<BookTask>) {
   const { assignment, now } = props;
   const { task } = assignment;
   const [part, setPart] = useState<(typeof PARTS)[number]>('log');
-  const recorder = useTakeRecorder(assignment, LIMITS.maxRetellingDurationMs);
   const logs = useDailyLogs(assignment);
   const form = useDailyLogForm(assignment, logs ?? [], now);
+  const recorder = useTakeRecorder(assignment, LIMITS.maxRetellingDurationMs, {
+    hasUnsavedInput: form.hasUnsavedNote,
+  });
   const canLog = logs !== null && form.openDates.length > 0;
 
   function handlePartChange(nextPart: typeof part) {
