@@ -9,9 +9,10 @@ import { UiProvider } from '../components/ui/UiProvider';
 import { AccountContext } from '../hooks/useAccount';
 import { useFamilyBackgroundWork } from '../hooks/useFamilyBackgroundWork';
 import { useLiveDocument } from '../hooks/useLive';
+import { handleAccountDenied } from '../services/accountService';
 import { getLiveData } from '../services/live';
 import { startReconnecting } from '../services/liveStores';
-import { clearDataOnSessionEnd, signOut } from '../services/signOutService';
+import { clearDataOnSessionEnd } from '../services/signOutService';
 import { LaunchScreen } from './LaunchScreen';
 import { RootNavigator } from './navigation/RootNavigator';
 
@@ -29,8 +30,8 @@ function AccountGate({ userId }: { userId: string }) {
   useEffect(() => startReconnecting(), []);
   useEffect(() => clearDataOnSessionEnd(userId), [userId]);
   useEffect(() => {
-    if (isAccountDeleted) void signOut();
-  }, [isAccountDeleted]);
+    if (isAccountDeleted) void handleAccountDenied(userId);
+  }, [isAccountDeleted, userId]);
 
   if (account.status === 'failed' && !isAccountDeleted) {
     return (

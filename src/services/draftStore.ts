@@ -1,4 +1,4 @@
-import { readJson, writeJson } from '../device/storage';
+import { readJson, removeJson, writeJson } from '../device/storage';
 import {
   findSavedDraft,
   parseSavedDrafts,
@@ -15,8 +15,16 @@ export interface DraftStore {
   deleteDraft: (draftId: string) => Promise<void>;
 }
 
+function getStorageKey(userId: string): string {
+  return `publishDrafts/v1/${userId}`;
+}
+
+export function clearPublishDrafts(userId: string): Promise<void> {
+  return removeJson(getStorageKey(userId));
+}
+
 export async function openDraftStore(userId: string): Promise<DraftStore> {
-  const storageKey = `publishDrafts/v1/${userId}`;
+  const storageKey = getStorageKey(userId);
   let savedDrafts = parseSavedDrafts(await readJson(storageKey));
 
   function writeDrafts(drafts: SavedDraft[]): Promise<void> {
