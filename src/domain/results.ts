@@ -41,6 +41,17 @@ export function listFamilyResults({ submissions, reports, flowers }: ChildRecord
     .sort((a, b) => b.latestAttempt.submission.submittedAt - a.latestAttempt.submission.submittedAt);
 }
 
+/** Returns when an attempt of `result` was last submitted, scored or reviewed. */
+export function getLastChangeTime(result: FamilyResult): EpochMs {
+  return Math.max(
+    ...result.attempts.flatMap(({ submission, report }) => [
+      submission.submittedAt,
+      report?.scoredAt ?? 0,
+      report?.reviewedAt ?? 0,
+    ]),
+  );
+}
+
 export function findAttempt(attempts: readonly Attempt[], attemptNumber: number): Attempt | null {
   return attempts.find(({ submission }) => submission.attempt === attemptNumber) ?? null;
 }

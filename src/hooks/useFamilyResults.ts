@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import type { Student } from '../domain/entities';
-import { listFamilyResults, type FamilyResult } from '../domain/results';
-import { queries, type QuerySpec } from '../firebase/queries';
+import { getLastChangeTime, listFamilyResults, type FamilyResult } from '../domain/results';
+import { queries } from '../firebase/queries';
 import { combineLive, getLiveData, mapLive, type Live } from '../services/live';
 import { useAccount } from './useAccount';
 import { useIsOnline } from './useIsOnline';
@@ -12,17 +12,18 @@ import { usePagedQueries, type PagedQueries } from './usePagedQueries';
 const PAGE_SIZE = 20;
 
 type ResultCollection = 'submissions' | 'reports' | 'flowers';
+type StudentKey = Pick<Student, 'id' | 'parentUserId'>;
 
-/** Pages through one child's documents, newest first. */
-export function useLatestWork<Name extends ResultCollection>(collection: Name, student: Student) {
+/** Pages through one child's documents, newest first. Stays `loading` while `student` is null. */
+export function useLatestWork<Name extends ResultCollection>(collection: Name, student: StudentKey | null) {
   return usePagedQueries(
-    (limit) => [queries.latestStudentWork(collection, student.parentUserId, student.id, limit)],
+    (limit) => student && [queries.latestStudentWork(collection, student.parentUserId, student.id, limit)],
     PAGE_SIZE,
   );
 }
 
 /** Pages through one child's results. The first page costs the same however long the history is. */
-export function useFamilyResults(student: Student): PagedQueries<FamilyResult> {
+export function useFamilyResults(student: StudentKey | null): PagedQueries<FamilyResult> {
   const submissions = useLatestWork('submissions', student);
   const reports = useLatestWork('reports', student);
   const flowers = useLatestWork('flowers', student);
@@ -43,30 +44,24 @@ export function useFamilyResults(student: Student): PagedQueries<FamilyResult> {
   };
 }
 
-/** Stays `loading` while `buildQuery` returns null. */
-function useTaskResult(
-  taskId: string,
-  buildQuery: <Name extends ResultCollection>(collection: Name) => QuerySpec<Name> | null,
-): Live<FamilyResult | null> {
-  const submissions = useLiveQuery(buildQuery('submissions'));
-  const reports = useLiveQuery(buildQuery('reports'));
-  const flowers = useLiveQuery(buildQuery('flowers'));
-  return useMemo(() => {
-    const results = mapLive(combineLive({ submissions, reports, flowers }), listFamilyResults);
-    return mapLive(results, (list) => list.find((result) => result.taskId === taskId) ?? null);
-  }, [taskId, submissions, reports, flowers]);
-}
-
 /** The data is null while the server holds no attempt of `studentId` at `taskId`. */
 export function useFamilyResult(taskId: string, studentId: string): Live<FamilyResult | null> {
   const parentUserId = useAccount().id;
   const isOnline = useIsOnline();
-  const result = useTaskResult(taskId, (collection) =>
-    queries.work(collection, { parentUserId }, { taskId, studentId }),
+  const submissions = useLiveQuery(queries.work('submissions', { parentUserId }, { taskId, studentId }));
+  const reports = useLiveQuery(queries.work('reports', { parentUserId }, { taskId, studentId }));
+  const flowers = useLiveQuery(queries.work('flowers', { parentUserId }, { taskId, studentId }));
+  // Offline, the cached first page of Results can hold a report that was never opened, or a newer copy.
+  const listedResults = useFamilyResults(isOnline ? null : { id: studentId, parentUserId }).live;
+
+  const findResult = (results: FamilyResult[]) => results.find((result) => result.taskId === taskId) ?? null;
+  const queried = mapLive(combineLive({ submissions, reports, flowers }), (records) =>
+    findResult(listFamilyResults(records)),
   );
-  // Offline, a report that was never opened is still in the cached first page of Results.
-  const listedResult = useTaskResult(taskId, (collection) =>
-    isOnline ? null : queries.latestStudentWork(collection, parentUserId, studentId, PAGE_SIZE),
-  );
-  return !getLiveData(result) && getLiveData(listedResult) ? listedResult : result;
+  const listed = mapLive(listedResults, findResult);
+  const queriedResult = getLiveData(queried);
+  const listedResult = getLiveData(listed);
+  if (!listedResult) return queried;
+  if (!queriedResult) return listed;
+  return getLastChangeTime(listedResult) > getLastChangeTime(queriedResult) ? listed : queried;
 }
