@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasAnyWork } from '../../domain/statistics/taskSummary';
 import { getTaskStatus } from '../../domain/taskSchedule';
 import type { EpochMs } from '../../domain/time';
 import { useTaskCommands } from '../../hooks/useTaskCommands';
@@ -25,9 +24,7 @@ export function TaskActions({ overview, now }: TaskActionsProps) {
 
   const { task, summary } = overview;
   const closeSheet = () => setOpenSheet(null);
-  const blockedByWork = hasAnyWork(summary)
-    ? { disabled: true, description: t('tasks.actions.hasWork') }
-    : {};
+  const blockedByWork = summary.hasAnyWork ? { disabled: true, description: t('tasks.actions.hasWork') } : {};
   const endAction: MenuAction = {
     icon: 'stop-circle',
     label: t('tasks.end.action'),

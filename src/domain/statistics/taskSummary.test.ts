@@ -9,13 +9,7 @@ import {
   NOW,
 } from '../../../test/builders';
 import { isSameWork, type StudentWork } from './studentWork';
-import {
-  countLoggedOn,
-  countSubmitted,
-  hasAnyWork,
-  listExcellentWithoutFlower,
-  summarizeTask,
-} from './taskSummary';
+import { countLoggedOn, countSubmitted, listExcellentWithoutFlower, summarizeTask } from './taskSummary';
 
 const listIds = (works: StudentWork[]) => works.map((work) => work.student.id);
 
@@ -112,10 +106,20 @@ test('isSameWork is false only for the student whose report changed', () => {
   expect(after.map((work) => before.some((other) => isSameWork(work, other)))).toEqual([true, false]);
 });
 
-test('hasAnyWork counts a daily log as work', () => {
-  const readingLogs = [buildReadingLog('a', [{ date: '2027-03-10', minutes: 5 }])];
-  expect(hasAnyWork(buildSummary(['a']))).toBe(false);
-  expect(hasAnyWork(buildSummary(['a'], { readingLogs }))).toBe(true);
+describe('hasAnyWork', () => {
+  it('is false without a submission or a daily log', () => {
+    expect(buildSummary(['a']).hasAnyWork).toBe(false);
+  });
+
+  it('counts a daily log', () => {
+    const readingLogs = [buildReadingLog('a', [{ date: '2027-03-10', minutes: 5 }])];
+    expect(buildSummary(['a'], { readingLogs }).hasAnyWork).toBe(true);
+  });
+
+  it("counts a removed student's submission, as the server does", () => {
+    const records = buildWorkRecords({ submissions: [buildSubmission('a')] });
+    expect(summarizeTask([buildStudent('a', { removed: true })], records).hasAnyWork).toBe(true);
+  });
 });
 
 test('countLoggedOn counts the students with an entry on that date', () => {

@@ -40,9 +40,11 @@ export interface TaskSummary extends ScoreTotals {
   scored: ScoredWork[];
   /** Highest score first; the earlier submission wins a tie. */
   topScorers: ScoredWork[];
+  /** A submission or a daily log, even a removed student's, blocks correcting and withdrawing the task. */
+  hasAnyWork: boolean;
 }
 
-/** `students` may include removed students; they and their records are ignored. */
+/** `students` may include removed students; they are left out of every list and figure. */
 export function summarizeTask(students: readonly Student[], records: WorkRecords): TaskSummary {
   const roster = collectStudentWork(listActiveStudents(students), records);
   const submitted = roster.filter(isSubmittedWork);
@@ -54,6 +56,7 @@ export function summarizeTask(students: readonly Student[], records: WorkRecords
     notSubmitted: roster.filter((work) => !isSubmittedWork(work)),
     scored,
     topScorers: [...scored].sort(compareByRank).slice(0, TOP_SCORER_COUNT),
+    hasAnyWork: records.submissions.length > 0 || records.readingLogs.length > 0,
     ...computeScoreTotals(scores, roster.length),
   };
 }
@@ -82,11 +85,6 @@ export function listExcellentWithoutFlower(summary: TaskSummary): ScoredWork[] {
   return summary.scored.filter(
     (work) => work.flower === null && getScoreBand(work.countedReport.finalScore) === 'excellent',
   );
-}
-
-/** A submission or a daily log blocks correcting and withdrawing the task. */
-export function hasAnyWork({ roster }: TaskSummary): boolean {
-  return roster.some((work) => work.latestAttempt !== null || work.readingLog !== null);
 }
 
 export function countLoggedOn({ roster }: TaskSummary, date: DateKey): number {
