@@ -8,7 +8,7 @@ import { createSeededRandom } from './random';
 export interface PageOptions {
   /** One cell per code point, in rows from the top left. A space leaves its cell empty. */
   characters: string;
-  /** 0 traces the model form, 0.35 is careful homework and 1 is messy. */
+  /** 0 traces the model form, 0.35 is very neat and 1 is untidy. */
   jitter?: number;
   seed?: number;
   paper?: 'grid' | 'lined' | 'plain';

@@ -21,6 +21,8 @@ export interface CharacterResult extends TargetCharacter {
   written: WrittenCharacter | null;
 }
 
+export type CharacterGroupName = 'best' | 'practice' | 'others' | 'illegible';
+
 export interface HandwritingEntry {
   student: Pick<Student, 'id' | 'name'>;
   report: Report;
@@ -68,7 +70,7 @@ export function listCharacterResults(
 /** Puts each result in one group. An excellent character needs no practice, even when it is the weakest. */
 export function groupCharacterResults(
   results: readonly CharacterResult[],
-): Record<'best' | 'practice' | 'others' | 'illegible', CharacterResult[]> {
+): Record<CharacterGroupName, CharacterResult[]> {
   const legible = results.filter((result) => result.written);
   const ranked = [...legible].sort((a, b) => getScore(b) - getScore(a));
   const best = ranked.slice(0, Math.min(MAX_HIGHLIGHT_COUNT, Math.ceil(ranked.length / 2)));

@@ -32,7 +32,7 @@ function placePhoto({ box, photo }: WrittenCharacter, size: number) {
 
 function CroppedPhoto({ char, written, size }: CharacterCropProps & { written: WrittenCharacter }) {
   const url = useMediaUrl(written.mediaKey);
-  if (!('data' in url)) return <Icon name="image" color={colors.inputEdge} />;
+  if (!('data' in url)) return null;
   const { photoSize, left, top } = placePhoto(written, size);
   const source = { uri: url.data, cacheKey: written.mediaKey ?? undefined };
   return (
@@ -46,11 +46,9 @@ function CroppedPhoto({ char, written, size }: CharacterCropProps & { written: W
 export function CharacterCrop({ char, written, size }: CharacterCropProps) {
   return (
     <View style={[layout.centered, styles.square, { width: size, height: size }]}>
-      {written ? (
-        <CroppedPhoto char={char} written={written} size={size} />
-      ) : (
-        <Icon name="help-circle" size={24} color={colors.textOnTint} />
-      )}
+      {/* The photo covers the icon once it has loaded. */}
+      <Icon name={written ? 'image' : 'help-circle'} size={24} color={colors.inputEdge} />
+      {written && <CroppedPhoto char={char} written={written} size={size} />}
     </View>
   );
 }

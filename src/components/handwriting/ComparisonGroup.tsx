@@ -1,10 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { CharacterResult } from '../../domain/handwritingResults';
+import type { CharacterGroupName, CharacterResult } from '../../domain/handwritingResults';
 import type { StrokeOutlines } from '../../services/strokeOutlineService';
-import { space, type Tone } from '../../theme/tokens';
+import { space } from '../../theme/tokens';
 import { Badge } from '../ui/Badge';
-import type { IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { CharacterCrop } from './CharacterCrop';
 import { GridSquare } from './GridSquare';
@@ -12,26 +12,24 @@ import { PagedTiles } from './PagedTiles';
 import { ScoredTile, TILE_PADDING } from './ScoredTile';
 
 interface ComparisonGroupProps {
-  title: string;
-  message?: string;
-  tone: Tone;
-  icon: IconName;
+  name: CharacterGroupName;
   results: readonly CharacterResult[];
   outlines: StrokeOutlines;
   onSelect: (index: number) => void;
 }
 
+const BADGES = {
+  best: { tone: 'success', icon: 'star' },
+  practice: { tone: 'warning', icon: 'edit-3' },
+  illegible: { tone: 'danger', icon: 'help-circle' },
+  others: { tone: 'neutral', icon: 'grid' },
+} as const;
+
 /** Each character as the child wrote it, beside its model form. An empty group draws nothing. */
-export function ComparisonGroup({
-  title,
-  message,
-  tone,
-  icon,
-  results,
-  outlines,
-  onSelect,
-}: ComparisonGroupProps) {
+export function ComparisonGroup({ name, results, outlines, onSelect }: ComparisonGroupProps) {
+  const { t } = useTranslation();
   if (results.length === 0) return null;
+  const title = t(`handwriting.report.${name}`);
 
   function renderTile({ index, char, written }: CharacterResult, width: number) {
     const size = (width - 3 * TILE_PADDING) / 2;
@@ -53,11 +51,11 @@ export function ComparisonGroup({
 
   return (
     <View role="group" aria-label={title} style={styles.group}>
-      <Badge label={title} tone={tone} icon={icon} />
+      <Badge label={title} {...BADGES[name]} />
       <PagedTiles items={results} minTileWidth={88} renderTile={renderTile} />
-      {message !== undefined && (
+      {name === 'illegible' && (
         <Text variant="small" secondary>
-          {message}
+          {t('handwriting.report.illegibleMessage')}
         </Text>
       )}
     </View>

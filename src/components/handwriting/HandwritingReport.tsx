@@ -2,7 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { HandwritingEvidence, Report } from '../../domain/entities';
-import { groupCharacterResults, listCharacterResults } from '../../domain/handwritingResults';
+import {
+  groupCharacterResults,
+  listCharacterResults,
+  type CharacterGroupName,
+} from '../../domain/handwritingResults';
 import { useStrokeOutlines } from '../../hooks/useStrokeOutlines';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -27,8 +31,16 @@ function AnalyzedReport({
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const [showsOthers, setShowsOthers] = useState(false);
   const results = listCharacterResults(report, mediaKeys);
-  const { best, practice, illegible, others } = groupCharacterResults(results);
-  const groupProps = { outlines, onSelect: setSelectedIndex };
+  const groups = groupCharacterResults(results);
+  const renderGroup = (name: CharacterGroupName) => (
+    <ComparisonGroup
+      key={name}
+      name={name}
+      results={groups[name]}
+      outlines={outlines}
+      onSelect={setSelectedIndex}
+    />
+  );
 
   return (
     <>
@@ -46,42 +58,13 @@ function AnalyzedReport({
         marks={results.flatMap(({ written }) => written ?? [])}
       />
       <Card title={t('handwriting.report.comparison')}>
-        <ComparisonGroup
-          {...groupProps}
-          results={best}
-          title={t('handwriting.report.best')}
-          tone="success"
-          icon="star"
-        />
-        <ComparisonGroup
-          {...groupProps}
-          results={practice}
-          title={t('handwriting.report.practice')}
-          tone="warning"
-          icon="edit-3"
-        />
-        <ComparisonGroup
-          {...groupProps}
-          results={illegible}
-          title={t('handwriting.report.illegibleTitle')}
-          message={t('handwriting.report.illegibleMessage')}
-          tone="danger"
-          icon="help-circle"
-        />
-        {showsOthers && (
-          <ComparisonGroup
-            {...groupProps}
-            results={others}
-            title={t('handwriting.report.others')}
-            tone="neutral"
-            icon="grid"
-          />
-        )}
-        {!showsOthers && others.length > 0 && (
+        {(['best', 'practice', 'illegible'] as const).map(renderGroup)}
+        {showsOthers && renderGroup('others')}
+        {!showsOthers && groups.others.length > 0 && (
           <Button
             variant="secondary"
             size="small"
-            label={t('handwriting.report.showOthers', { count: others.length })}
+            label={t('handwriting.report.showOthers', { count: groups.others.length })}
             onPress={() => setShowsOthers(true)}
           />
         )}

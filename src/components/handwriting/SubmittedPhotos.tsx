@@ -25,7 +25,7 @@ function MarkLegend({ marks }: { marks: readonly WrittenCharacter[] }) {
     <View style={layout.wrap}>
       {SCORE_BANDS.map((band) => {
         const count = marks.filter((mark) => getScoreBand(mark.score) === band).length;
-        const label = `${t(`common.bands.${band}`)} ${count}`;
+        const label = `${t(`common.bands.${band}`)} × ${count}`;
         return count > 0 && <Badge key={band} icon="square" tint={bandTints[band]} label={label} />;
       })}
     </View>

@@ -44,7 +44,7 @@ export const handwriting: Translation<typeof source> = {
       'It may show a textbook or a copybook’s models. Check the photo before relying on the score.',
     best: 'Best written',
     practice: 'To practise',
-    illegibleTitle: 'Illegible characters',
+    illegible: 'Illegible characters',
     illegibleMessage:
       'They may be left out or unclear in the photo, or the AI may have missed them. Each counts 0, and the teacher can change the score.',
     others: 'Other characters',

@@ -39,7 +39,7 @@ export const handwriting = {
     printedMessage: '可能拍到了课本或字帖上的范字，分数仅供参考，请看照片确认。',
     best: '写得最好',
     practice: '再练一练',
-    illegibleTitle: '没有认出的字',
+    illegible: '没有认出的字',
     illegibleMessage: '可能是漏写了、没拍清楚，也可能是 AI 没认出来。这些字按 0 分计算，老师可以改分。',
     others: '其他的字',
     showOthers: '查看其余 {{count}} 个字',

@@ -4,7 +4,7 @@ import { detectRotation } from './detectRotation';
 import { estimateCharacterSize, groupBlobs, type Glyph } from './glyphs';
 import { findInkBlobs, type InkBlob } from './inkBlobs';
 import type { Page } from './page';
-import { readGlyphs, type Reading, type Sample } from './readings';
+import { readGlyphs, type Sample } from './readings';
 import type { Recognizer } from './recognizer';
 import { computeOverlap, getLongSide, getShortSide } from './rectangle';
 import { computeSupport, isClearSample, selectSamples } from './selectSamples';
@@ -19,8 +19,8 @@ export interface PageReading {
 
 /** Bounds the time spent on a photo of a carpet or a newspaper. */
 const MAX_GLYPH_COUNT = 500;
-/** With fewer glyphs, one bad grouping could decide the rotation, so a second grouping is probed too. */
-const MIN_PROBE_COUNT = 8;
+/** On a sparse page one bad cut decides the result, and trying every grouping costs little. */
+const MAX_SPARSE_GLYPH_COUNT = 7;
 /** The search ends when every target has a copy with this much support. */
 const SUFFICIENT_SUPPORT = 0.5;
 /** A regrouped glyph is read when at least this fraction of its ink is not yet explained. */
@@ -57,7 +57,8 @@ export async function readPage(
     groupBlobs(blobs, page.ink, estimateCharacterSize(blobs) * sizeFactor);
 
   const glyphs = groupBlobs(all, page.ink, characterSize).slice(0, MAX_GLYPH_COUNT);
-  const probeGlyphs = glyphs.length >= MIN_PROBE_COUNT ? glyphs : [...glyphs, ...regroupBlobs(dark, 1)];
+  const isSparse = glyphs.length <= MAX_SPARSE_GLYPH_COUNT;
+  const probeGlyphs = isSparse ? [...glyphs, ...regroupBlobs(dark, 1)] : glyphs;
   const rotation = await detectRotation({ recognizer, page, targets }, probeGlyphs);
   const context = { recognizer, page, targets, rotation };
   const readings = await readGlyphs(context, glyphs);
@@ -73,7 +74,7 @@ export async function readPage(
   ];
   for (const proposeGlyphs of proposers) {
     const supportedSamples = samples.filter((sample) => computeSupport(sample) >= SUFFICIENT_SUPPORT);
-    if (targets.every((target) => supportedSamples.some(({ char }) => char === target))) break;
+    if (!isSparse && targets.every((target) => supportedSamples.some(({ char }) => char === target))) break;
 
     const clearSamples = samples.filter((sample) => targets.includes(sample.char) && isClearSample(sample));
     const clearGlyphs = clearSamples.map(({ glyph }) => glyph);
