@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getScoreBand } from '../../domain/bands';
-import type { BookSubScores, HandwritingSubScores, ReadingSubScores, Report } from '../../domain/entities';
+import type { Report } from '../../domain/entities';
 import { isProvisionalScore } from '../../domain/results';
+import { getSubScore, SUB_SCORE_NAMES } from '../../domain/subScores';
 import { useNow } from '../../hooks/useNow';
 import { formatDateTime } from '../../i18n/format';
 import { layout } from '../../theme/layout';
@@ -15,20 +16,6 @@ import { Notice } from '../ui/Notice';
 import { ProgressBar } from '../ui/ProgressBar';
 import { ProgressRing } from '../ui/ProgressRing';
 import { Text } from '../ui/Text';
-
-type AllSubScores = ReadingSubScores & HandwritingSubScores & BookSubScores;
-
-/** The display order. Firestore does not preserve the key order of a map. */
-const SUB_SCORE_NAMES: readonly (keyof AllSubScores)[] = [
-  'accuracy',
-  'fluency',
-  'completeness',
-  'stroke',
-  'structure',
-  'neatness',
-  'logCompletion',
-  'relevance',
-];
 
 interface AiScoreCardProps {
   report: Report;
@@ -68,7 +55,7 @@ export function AiScoreCard({ report, compact = report.teacherScore !== null }: 
             {aiScore}
           </Text>
         </ProgressRing>
-        <SubScoreBars subScores={subScores} />
+        <SubScoreBars report={report} />
       </View>
       {report.comment !== '' && (
         <View style={styles.comment}>
@@ -86,13 +73,13 @@ export function AiScoreCard({ report, compact = report.teacherScore !== null }: 
   );
 }
 
-function SubScoreBars({ subScores }: { subScores: Partial<AllSubScores> }) {
+function SubScoreBars({ report }: { report: Report }) {
   const { t } = useTranslation();
   return (
     <View style={styles.bars}>
-      {SUB_SCORE_NAMES.map((name) => {
-        const score = subScores[name];
-        if (score === undefined) return null;
+      {SUB_SCORE_NAMES[report.type].map((name) => {
+        const score = getSubScore(report, name);
+        if (score === null) return null;
         const label = t(`common.subScores.${name}`);
         return (
           <View key={name} style={styles.bar}>

@@ -53,6 +53,12 @@ describe('buildTaskCsvRows', () => {
     expect(exportRow(buildReadAloudTask(), {})).toMatchObject({ state: 'notOpened', finalScore: null });
   });
 
+  it('marks a score that daily logs can still change as provisional', () => {
+    const logSummary = { metDayCount: 1, taskDayCount: 5, finalAt: NOW + 1 };
+    const row = exportRow(buildBookTask(), { reports: [buildReport('a', { logSummary })] });
+    expect(row).toMatchObject({ state: 'provisional' });
+  });
+
   it('exports the days met of a book task before any submission', () => {
     const entries = [
       { date: '2027-03-10', minutes: 20 },

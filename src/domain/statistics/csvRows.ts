@@ -1,21 +1,15 @@
 import { getScoreBand, type ScoreBand } from '../bands';
 import type { CsvCell } from '../csv';
 import type { Task } from '../entities';
+import { isProvisionalScore } from '../results';
 import { summarizeLog } from '../scoring/formulas';
+import { getSubScore, SUB_SCORE_NAMES, type SubScoreName } from '../subScores';
 import { toDateKey, toShanghaiClock, type EpochMs } from '../time';
 import { getBoardState, type BoardState } from './board';
 import type { ClassStatistics } from './classStatistics';
 import { listMissedCharacters } from './missedCharacters';
 import type { StudentWork } from './studentWork';
 import type { TaskSummary } from './taskSummary';
-
-const SUB_SCORE_NAMES = {
-  read_aloud: ['accuracy', 'fluency', 'completeness'],
-  handwriting: ['stroke', 'structure', 'neatness'],
-  book_reading: ['logCompletion', 'relevance'],
-} as const;
-
-type SubScoreName = (typeof SUB_SCORE_NAMES)[Task['type']][number];
 
 type ColumnName =
   | 'name'
@@ -38,6 +32,7 @@ export type TranslateLabel = (
   key:
     | `statistics.csv.${ColumnName}`
     | `live.states.${BoardState}`
+    | 'reports.provisional'
     | `common.bands.${ScoreBand}`
     | `common.subScores.${SubScoreName}`,
 ) => string;
@@ -60,7 +55,7 @@ export function buildTaskCsvRows(
   });
   const columns: Column[] = [
     defineColumn('name', (work) => work.student.name),
-    defineColumn('state', (work) => translate(`live.states.${getBoardState(work, now)}`)),
+    defineColumn('state', (work) => formatState(work, now, translate)),
     defineColumn('finalScore', (work) => work.countedReport?.finalScore),
     defineColumn(
       'band',
@@ -71,7 +66,7 @@ export function buildTaskCsvRows(
     defineColumn('teacherScore', (work) => work.countedReport?.teacherScore),
     ...SUB_SCORE_NAMES[task.type].map((name) => ({
       header: translate(`common.subScores.${name}`),
-      getCell: (work: StudentWork) => getSubScore(work, name),
+      getCell: (work: StudentWork) => work.countedReport && getSubScore(work.countedReport, name),
     })),
     task.type === 'book_reading'
       ? defineColumn('metDayCount', (work) => summarizeLog(task, work.readingLog?.entries ?? []).metDayCount)
@@ -112,9 +107,10 @@ export function buildTermCsvRows(
   ];
 }
 
-function getSubScore({ countedReport }: StudentWork, name: SubScoreName): number | undefined {
-  const subScores: Partial<Record<SubScoreName, number>> = countedReport?.subScores ?? {};
-  return subScores[name];
+function formatState(work: StudentWork, now: EpochMs, translate: TranslateLabel): string {
+  const state = getBoardState(work, now);
+  const isProvisional = work.countedReport !== null && isProvisionalScore(work.countedReport, now);
+  return translate(state === 'scored' && isProvisional ? 'reports.provisional' : `live.states.${state}`);
 }
 
 function formatMissedCharacters({ countedReport }: StudentWork): string | null {
