@@ -1,7 +1,7 @@
 import { TASK_TYPES, type Flower, type Report, type Submission, type TaskType } from './entities';
 import { findCountedReport, type ScoredReport } from './reports';
 import { groupBy } from './statistics/aggregates';
-import type { Attempt } from './statistics/studentWork';
+import { collectAttempts, type Attempt } from './statistics/studentWork';
 import type { EpochMs } from './time';
 
 const MIN_TREND_LENGTH = 2;
@@ -25,17 +25,14 @@ interface ChildRecords {
 
 /** Returns one result per task that the child submitted to, most recently submitted first. */
 export function listFamilyResults({ submissions, reports, flowers }: ChildRecords): FamilyResult[] {
-  const reportsBySubmissionId = new Map(reports.map((report) => [report.submissionId, report]));
+  const reportsByTaskId = groupBy(reports, (report) => report.taskId);
   const flowerTaskIds = new Set(flowers.map((flower) => flower.taskId));
-  const allAttempts = submissions
-    .map((submission) => ({ submission, report: reportsBySubmissionId.get(submission.id) ?? null }))
-    .sort((a, b) => a.submission.attempt - b.submission.attempt);
 
-  return [...groupBy(allAttempts, ({ submission }) => submission.taskId)]
-    .flatMap(([taskId, attempts]) => {
-      const latestAttempt = attempts.at(-1);
+  return [...groupBy(submissions, (submission) => submission.taskId)]
+    .flatMap(([taskId, taskSubmissions]) => {
+      const taskReports = reportsByTaskId.get(taskId) ?? [];
+      const { attempts, latestAttempt, countedReport } = collectAttempts(taskSubmissions, taskReports);
       if (!latestAttempt) return [];
-      const countedReport = findCountedReport(attempts.flatMap(({ report }) => report ?? []));
       return { taskId, attempts, latestAttempt, countedReport, hasFlower: flowerTaskIds.has(taskId) };
     })
     .sort((a, b) => b.latestAttempt.submission.submittedAt - a.latestAttempt.submission.submittedAt);

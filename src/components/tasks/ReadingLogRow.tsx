@@ -58,7 +58,7 @@ export const ReadingLogRow = memo(function ReadingLogRow({
   return (
     <Touchable
       testID="reading-log-row"
-      aria-label={[student.name, t('live.logs.metDays', { metDayCount, taskDayCount }), ...dayLabels].join(
+      aria-label={[student.name, t('reports.book.metDays', { metDayCount, taskDayCount }), ...dayLabels].join(
         ', ',
       )}
       onPress={() => navigation.navigate('StudentTimeline', { taskId: task.id, studentId: student.id })}

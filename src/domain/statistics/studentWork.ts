@@ -1,5 +1,5 @@
 import type { Flower, ReadingLog, Report, Student, Submission, TaskProgress } from '../entities';
-import { isScoredReport, type ScoredReport } from '../reports';
+import { findCountedReport, isScoredReport, type ScoredReport } from '../reports';
 
 export interface Attempt {
   submission: Submission;
@@ -20,6 +20,24 @@ export interface StudentWork {
 
 export type SubmittedWork = StudentWork & { latestAttempt: Attempt };
 export type ScoredWork = SubmittedWork & { countedReport: ScoredReport };
+
+/** Pairs one student's `submissions` for one task with their reports. */
+export function collectAttempts(
+  submissions: readonly Submission[],
+  reports: readonly Report[],
+): Pick<StudentWork, 'attempts' | 'latestAttempt' | 'countedReport'> {
+  const attempts = submissions
+    .map((submission) => ({
+      submission,
+      report: reports.find((report) => report.submissionId === submission.id) ?? null,
+    }))
+    .sort((a, b) => a.submission.attempt - b.submission.attempt);
+  return {
+    attempts,
+    latestAttempt: attempts.at(-1) ?? null,
+    countedReport: findCountedReport(attempts.flatMap(({ report }) => report ?? [])),
+  };
+}
 
 export function isSubmittedWork(work: StudentWork): work is SubmittedWork {
   return work.latestAttempt !== null;

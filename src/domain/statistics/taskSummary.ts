@@ -1,10 +1,10 @@
 import { getScoreBand, type ScoreBand } from '../bands';
 import type { Flower, ReadingLog, Report, Student, Submission, TaskProgress } from '../entities';
-import { findCountedReport } from '../reports';
 import { listActiveStudents } from '../roster';
 import type { DateKey } from '../time';
 import { computeAverage, computePercent, groupBy } from './aggregates';
 import {
+  collectAttempts,
   isScoredWork,
   isSubmittedWork,
   type ScoredWork,
@@ -93,25 +93,18 @@ export function countLoggedOn({ roster }: TaskSummary, date: DateKey): number {
 
 function collectStudentWork(students: readonly Student[], records: WorkRecords): StudentWork[] {
   const submissions = groupBy(records.submissions, (submission) => submission.studentId);
-  const reports = new Map(records.reports.map((report) => [report.submissionId, report]));
+  const reports = groupBy(records.reports, (report) => report.studentId);
   const flowers = indexByStudentId(records.flowers);
   const progress = indexByStudentId(records.progress);
   const readingLogs = indexByStudentId(records.readingLogs);
 
-  return students.map((student) => {
-    const attempts = (submissions.get(student.id) ?? [])
-      .sort((a, b) => a.attempt - b.attempt)
-      .map((submission) => ({ submission, report: reports.get(submission.id) ?? null }));
-    return {
-      student,
-      attempts,
-      latestAttempt: attempts.at(-1) ?? null,
-      countedReport: findCountedReport(attempts.flatMap(({ report }) => report ?? [])),
-      flower: flowers.get(student.id) ?? null,
-      progress: progress.get(student.id) ?? null,
-      readingLog: readingLogs.get(student.id) ?? null,
-    };
-  });
+  return students.map((student) => ({
+    student,
+    ...collectAttempts(submissions.get(student.id) ?? [], reports.get(student.id) ?? []),
+    flower: flowers.get(student.id) ?? null,
+    progress: progress.get(student.id) ?? null,
+    readingLog: readingLogs.get(student.id) ?? null,
+  }));
 }
 
 function indexByStudentId<Item extends { studentId: string }>(items: readonly Item[]): Map<string, Item> {

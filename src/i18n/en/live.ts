@@ -138,7 +138,6 @@ export const live: Translation<typeof source> = {
     previousWeek: 'Previous week',
     nextWeek: 'Next week',
     loggedStudents: 'Logged',
-    metDays: '{{metDayCount}} of {{taskDayCount}} days met',
     dayCount: '{{metDayCount}}/{{taskDayCount}} days',
     late: 'Entered late',
     offline: 'Entered offline',

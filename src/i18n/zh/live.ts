@@ -128,7 +128,6 @@ export const live = {
     previousWeek: '上一周',
     nextWeek: '下一周',
     loggedStudents: '打卡人数',
-    metDays: '达标 {{metDayCount}}/{{taskDayCount}} 天',
     dayCount: '{{metDayCount}}/{{taskDayCount}} 天',
     late: '补记',
     offline: '离线记录',
