@@ -59,7 +59,8 @@ export function WorkTimeline({ events, onOpenAttempt }: WorkTimelineProps) {
 }
 
 const styles = StyleSheet.create({
-  contentSized: { flexBasis: 'auto' },
+  // Overrides the library's `flex: 1`. Yoga ignores `flexBasis: 'auto'` while `flex` is positive.
+  contentSized: { flex: 0, flexBasis: 'auto' },
   marker: {
     position: 'absolute',
     left: 0,
