@@ -1,6 +1,8 @@
+import { useMemo } from 'react';
+
 import type { ClientCollections } from '../domain/entities';
 import type { CollectionName, QuerySpec } from '../firebase/queries';
-import { LOADING, type Live } from '../services/live';
+import { LOADING, mapLive, type Live } from '../services/live';
 import { getDocumentStore, getQueriesStore, getQueryStore, type LiveStore } from '../services/liveStores';
 import { createStore } from '../services/store';
 import { useStore } from './useStore';
@@ -14,11 +16,19 @@ export function useLiveQuery<Name extends CollectionName>(
   return useStore(spec ? getQueryStore(spec) : LOADING_STORE);
 }
 
+/** Returns the result of each of `specs`, in order. Stays `loading` while `specs` is null. */
+export function useLiveQueryResults<Name extends CollectionName>(
+  specs: readonly QuerySpec<Name>[] | null,
+): Live<ClientCollections[Name][][]> {
+  return useStore(specs ? getQueriesStore(specs) : LOADING_STORE);
+}
+
 /** Returns the concatenated results of `specs`. Stays `loading` while `specs` is null. */
 export function useLiveQueries<Name extends CollectionName>(
   specs: readonly QuerySpec<Name>[] | null,
 ): Live<ClientCollections[Name][]> {
-  return useStore(specs ? getQueriesStore(specs) : LOADING_STORE);
+  const results = useLiveQueryResults(specs);
+  return useMemo(() => mapLive(results, (lists) => lists.flat()), [results]);
 }
 
 /**

@@ -1,15 +1,17 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { ClientCollections } from '../domain/entities';
+import type { AppError } from '../domain/errors';
 import type { CollectionName, QuerySpec } from '../firebase/queries';
-import { getLiveData, type Live } from '../services/live';
-import { getQueryStore } from '../services/liveStores';
-import { useLiveQueries } from './useLive';
+import { getLiveData, mapLive, type Live } from '../services/live';
+import { useLiveQueryResults } from './useLive';
 
 export interface PagedQueries<T> {
   live: Live<T[]>;
   hasMore: boolean;
   isLoadingMore: boolean;
+  /** Set when the page that `loadMore` requested has failed. Calling `loadMore` again retries it. */
+  loadMoreError?: AppError;
   loadMore: () => void;
 }
 
@@ -26,15 +28,22 @@ export function usePagedQueries<Name extends CollectionName>(
   const requestedLimit = paging.queryKey === queryKey ? paging.limit : pageSize;
   const previousLimit = Math.max(pageSize, requestedLimit - pageSize);
 
-  const requested = useLiveQueries(buildSpecs(requestedLimit));
+  // Each query reads one extra document, which is not shown, to determine `hasMore`.
+  const requested = useLiveQueryResults(buildSpecs(requestedLimit + 1));
   const shownLimit = 'data' in requested ? requestedLimit : previousLimit;
-  const shownSpecs = buildSpecs(shownLimit);
-  const live = useLiveQueries(shownSpecs);
+  const shown = useLiveQueryResults(buildSpecs(shownLimit + 1));
+  const live = useMemo(
+    () => mapLive(shown, (results) => results.flatMap((documents) => documents.slice(0, shownLimit))),
+    [shown, shownLimit],
+  );
+  const nextPage = shownLimit < requestedLimit ? requested : undefined;
+  const nextPageFailure = nextPage?.status === 'failed' ? nextPage : undefined;
 
   return {
     live,
-    hasMore: (shownSpecs ?? []).some((spec) => getLiveData(getQueryStore(spec).get())?.length === shownLimit),
-    isLoadingMore: shownLimit < requestedLimit && requested.status === 'loading',
-    loadMore: () => setPaging({ queryKey, limit: shownLimit + pageSize }),
+    hasMore: getLiveData(shown)?.some((documents) => documents.length > shownLimit) ?? false,
+    isLoadingMore: nextPage?.status === 'loading',
+    loadMoreError: nextPageFailure?.error,
+    loadMore: nextPageFailure?.retry ?? (() => setPaging({ queryKey, limit: shownLimit + pageSize })),
   };
 }

@@ -4,7 +4,7 @@ import type { ClientCollections } from '../domain/entities';
 import { restartFirestoreConnection } from '../firebase/firestore';
 import { listenToDocument, listenToQuery } from '../firebase/listeners';
 import type { CollectionName, DocumentSpec, QuerySpec } from '../firebase/queries';
-import { combineLiveList, LOADING, mapLive, type Live } from './live';
+import { combineLiveList, LOADING, type Live } from './live';
 import { startMirroredListener, type ListenFunction } from './mirroredListener';
 import { createStore, type ReadableStore } from './store';
 
@@ -63,14 +63,14 @@ function createSharedStore<T>(key: string, listen: ListenFunction<T>): LiveStore
   };
 }
 
-/** Creates a store of the concatenated results of `stores`. Its value changes only when one of theirs does. */
-function createConcatenatedStore<T>(stores: LiveStore<T[]>[]): LiveStore<T[]> {
-  let previous: { parts: Live<T[]>[]; result: Live<T[]> } | undefined;
+/** Creates a store that lists the data of `stores`. Its value changes only when one of theirs does. */
+function createCombinedStore<T>(stores: LiveStore<T>[]): LiveStore<T[]> {
+  let previous: { parts: Live<T>[]; result: Live<T[]> } | undefined;
   return {
     get() {
       const parts = stores.map((store) => store.get());
       if (!previous?.parts.every((part, index) => part === parts[index])) {
-        previous = { parts, result: mapLive(combineLiveList(parts), (lists) => lists.flat()) };
+        previous = { parts, result: combineLiveList(parts) };
       }
       return previous.result;
     },
@@ -95,8 +95,8 @@ export function getQueryStore<Name extends CollectionName>(
 
 export function getQueriesStore<Name extends CollectionName>(
   specs: readonly QuerySpec<Name>[],
-): LiveStore<ClientCollections[Name][]> {
-  return getOrCreateStore(specs, () => createConcatenatedStore(specs.map(getQueryStore)));
+): LiveStore<ClientCollections[Name][][]> {
+  return getOrCreateStore(specs, () => createCombinedStore(specs.map(getQueryStore)));
 }
 
 export function getDocumentStore<Name extends CollectionName>(
