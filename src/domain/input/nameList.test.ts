@@ -123,6 +123,7 @@ describe('parseNameList', () => {
     ['no header and a status column', '张三\t已交\n李四\t未交\n王小五\t缺席'],
     ['no header and a column of repeated values', '张三\t杭州\n李四\t绍兴\n王小五\t杭州'],
     ['no header and a pinyin column', '张三\tzhangsan\n李四\tli si\n王小五\twangxiaowu'],
+    ['no header and only a parent column', '张三\t张建国\n李四\t李梅\n王小五\t王强'],
   ])('reads a table with %s', (_, text) => {
     expect(parseNameList(text)).toEqual(EXPECTED_NAMES);
   });
@@ -174,6 +175,11 @@ describe('analyzeNameList', () => {
 
   test('reports the rest of a transliterated name that was typed with a space', () => {
     expect(analyzeNameList('1. 阿依古丽 买买提\n2. 李四').skippedEntries).toEqual(['买买提']);
+  });
+
+  test('reports the names of a column that was taken for parents', () => {
+    const text = '张三\t张建国\n李四\t李梅\n王小五\t王强';
+    expect(analyzeNameList(text).skippedEntries).toEqual(['张建国', '李梅', '王强']);
   });
 
   test('reports an invalid cell of the name column', () => {

@@ -1,8 +1,9 @@
 import { AppError } from '../errors';
 import { LIMITS } from '../limits';
+import { removeNonStudentCells } from './nameListColumns';
 import { extractName, isTypicalName, splitFields, type NameListEntry } from './nameListFields';
 import { isWeChatChain, readNameLines, readWeChatChain } from './nameListLines';
-import { readNameTable, removeAttributeCells } from './nameListTable';
+import { readNameTable } from './nameListTable';
 import { getNameKey } from './names';
 import { removeInvisibleCharacters, removeWeChatPlaceholders, unifyIdeographs } from './normalize';
 
@@ -30,6 +31,12 @@ function splitLines(text: string): string[] {
     .filter((line) => line.trim() !== '');
 }
 
+/** Each entry keeps its whole line as `source`, so a name in a removed cell is reported as skipped. */
+function readHeaderlessList(lines: string[]): NameListEntry[] {
+  const entries = readNameLines(removeNonStudentCells(lines));
+  return lines.map((line, index) => ({ source: line.trim(), names: entries[index]?.names ?? [] }));
+}
+
 function listSkippedText({ source, names }: NameListEntry): string[] {
   if (names.length === 0) return /\p{L}/u.test(source) ? [source] : [];
   // The field after an atypical name may be the rest of it, as in "阿依古丽 买买提".
@@ -44,7 +51,7 @@ export function analyzeNameList(text: string): NameListAnalysis {
   const lines = splitLines(text);
   const entries = isWeChatChain(lines)
     ? readWeChatChain(lines)
-    : (readNameTable(lines) ?? readNameLines(removeAttributeCells(lines)));
+    : (readNameTable(lines) ?? readHeaderlessList(lines));
 
   const namesByKey = new Map<string, string>();
   const duplicateNames = new Set<string>();

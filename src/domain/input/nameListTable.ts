@@ -14,9 +14,6 @@ const NAME_HEADER =
   /^(?:\p{L}{2}的?)?(?:姓名|名字)$|^(?:student|pupil|child|full)?names?$|^(?:学生|孩子|student|pupil)$/iu;
 const ADULT_HEADER = /^(?:家长|[父母]亲|爸爸|妈妈|监护人|联系人|班主任|[老教]师)的?(?:姓名|名字)$/;
 
-const LATIN_TEXT = /^[\p{Script=Latin} ]+$/u;
-const MAX_DISTINCT_ATTRIBUTE_SHARE = 0.7;
-
 function normalizeHeader(cell: string): string {
   return cell.replace(/\(.*\)|[ "*_-]/g, '');
 }
@@ -61,34 +58,4 @@ export function readNameTable(lines: string[]): NameListEntry[] | null {
   const delimitedTables = DELIMITERS.map((delimiter) => Papa.parse<string[]>(text, { delimiter }).data);
   const alignedTable = lines.filter((line) => !line.includes(':')).map(splitFields);
   return [...delimitedTables, alignedTable].map(readNameColumns).find((entries) => entries !== null) ?? null;
-}
-
-function isNameColumn(cells: string[]): boolean {
-  return cells.filter(isTypicalName).length > cells.length / 2;
-}
-
-/** Tests for a column of repeated values, such as home towns, or of romanized names. */
-function isAttributeColumn(cells: string[]): boolean {
-  if (cells.length < 2 || isNameColumn([...new Set(cells)])) return false;
-  return (
-    new Set(cells).size < cells.length * MAX_DISTINCT_ATTRIBUTE_SHARE ||
-    cells.every((cell) => LATIN_TEXT.test(cell))
-  );
-}
-
-/** In a spreadsheet without a header row, empties the attribute cells that would be read as names. */
-export function removeAttributeCells(lines: string[]): string[] {
-  const rows = lines.map((line) => line.split('\t').map((text) => ({ text, name: extractName(text) })));
-  const tableRows = rows.filter((row) => row.length > 1);
-  const columns = (tableRows[0] ?? []).map((_, index) => tableRows.flatMap((row) => row[index]?.name ?? []));
-  if (!columns.some(isNameColumn)) return lines;
-
-  const isAttributeByColumn = columns.map(isAttributeColumn);
-  return rows.map((row) =>
-    row
-      .map(({ text, name }, index) =>
-        row.length > 1 && name !== null && isAttributeByColumn[index] ? '' : text,
-      )
-      .join('\t'),
-  );
 }
