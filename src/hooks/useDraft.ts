@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSnackbar } from '../components/ui/SnackbarProvider';
 import { createRequestId } from '../device/ids';
-import { refreshDraft, type Draft } from '../domain/publish/draft';
+import { applyDraftChanges, refreshDraft, type Draft } from '../domain/publish/draft';
 import type { SavedDraft } from '../domain/publish/savedDrafts';
 import type { PublishSetup } from './usePublishSetup';
 
@@ -43,7 +43,7 @@ export function useDraft(setup: PublishSetup): DraftEditor {
   }
 
   function updateDraft(changes: Partial<Draft>) {
-    saveDraft({ ...latestRef.current, draft: { ...latestRef.current.draft, requestId: null, ...changes } });
+    saveDraft({ ...latestRef.current, draft: applyDraftChanges(latestRef.current.draft, changes) });
   }
 
   function deleteSavedDraft() {

@@ -44,7 +44,7 @@ export function useSubmitDraft(
     const selectedTasks = tasks.filter((task) => draft.classIds.includes(task.classId));
     const failures = await correctTasks(definition, selectedTasks);
     const failedClasses = classes.filter(({ id }) => failures.some(({ task }) => task.classId === id));
-    const classNames = failedClasses.map(({ name }) => name).join('、');
+    const classNames = failedClasses.map(({ name }) => name).join(t('classes.nameSeparator'));
     showSnackbar(
       failures[0]
         ? t('publish.partlyCorrected', { classNames, reason: formatError(failures[0].error) })
@@ -56,7 +56,8 @@ export function useSubmitDraft(
   return useAction(async (content, deadline) => {
     if (!(await confirmKeyTerms(content))) return;
     const requestId = draft.requestId ?? createRequestId();
-    updateDraft({ requestId });
+    // The default deadline moves with the clock, so it is stored for a retry to send the same one.
+    updateDraft({ requestId, deadline });
     const definition = {
       requestId,
       content: await addPinyin(content, draft),

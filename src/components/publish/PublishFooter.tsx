@@ -34,6 +34,7 @@ export function PublishFooter({
   function getStatus() {
     if (!isOnline) return { text: t('publish.offline'), color: colors.warning };
     if (hasFieldErrors) return { text: t('publish.invalid'), color: colors.danger };
+    if (error?.code === 'unreachable') return { text: t('publish.unconfirmed'), color: colors.warning };
     return { text: summary, color: colors.textSecondary };
   }
 

@@ -96,6 +96,17 @@ describe('PublishForm', () => {
     );
   });
 
+  it('says that the task may exist when the response is lost', async () => {
+    callFunctionMock
+      .mockResolvedValueOnce({ pinyin: ['chūn'], alternatives: {} })
+      .mockRejectedValueOnce(new AppError('unreachable'));
+    await renderForm();
+    typeText('春');
+    pressText('Publish');
+
+    expect(await screen.findByText(/It may have gone through/)).toBeOnTheScreen();
+  });
+
   it("does not show one account's draft to another", async () => {
     await saveDraft('春天来了');
     await renderForm('other-teacher');

@@ -59,7 +59,7 @@ export const draftSchema = z.object({
   startsAt: z.number().nullable(),
   /** Null means the default deadline for `startsAt`. */
   deadline: z.number().nullable(),
-  /** Set when the draft is sent and cleared by the next edit, so a retry repeats the same request. */
+  /** Set when the draft is sent, so a retry repeats the same request. See `applyDraftChanges`. */
   requestId: z.string().nullable(),
 });
 
@@ -124,14 +124,28 @@ export function getDefaultClassIds(classes: readonly SchoolClass[]): string[] {
   return gradeCount === 1 ? latestClasses.map((schoolClass) => schoolClass.id) : [];
 }
 
-/** Drops the parts of a saved draft that have expired: past times and deleted classes. */
+/**
+ * A change of content or schedule makes a new request. A change of classes keeps `requestId`, because the
+ * server then skips the classes that already have the task.
+ */
+export function applyDraftChanges(draft: Draft, changes: Partial<Draft>): Draft {
+  const isSameTask = Object.keys(changes).every((field) => field === 'classIds');
+  return { ...draft, requestId: isSameTask ? draft.requestId : null, ...changes };
+}
+
+/**
+ * Drops the parts of a saved draft that have expired: past times and deleted classes. `requestId` expires with
+ * the deadline, or the server would acknowledge the ended task and publish nothing.
+ */
 export function refreshDraft(draft: Draft, classes: readonly SchoolClass[], now: EpochMs): Draft {
   const keepIfFuture = (time: EpochMs | null) => (time !== null && time > now ? time : null);
+  const deadline = keepIfFuture(draft.deadline);
   return {
     ...draft,
     classIds: draft.classIds.filter((classId) => classes.some((schoolClass) => schoolClass.id === classId)),
     startsAt: keepIfFuture(draft.startsAt),
-    deadline: keepIfFuture(draft.deadline),
+    deadline,
+    requestId: deadline === null ? null : draft.requestId,
   };
 }
 

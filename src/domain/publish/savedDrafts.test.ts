@@ -1,5 +1,5 @@
 import { buildClass, NOW } from '../../../test/builders';
-import { createDraft, EMPTY_PASSAGE, refreshDraft } from './draft';
+import { applyDraftChanges, createDraft, EMPTY_PASSAGE, refreshDraft } from './draft';
 import {
   findSavedDraft,
   parseSavedDrafts,
@@ -57,12 +57,37 @@ describe('upsertSavedDraft', () => {
 });
 
 describe('refreshDraft', () => {
-  it('resets a past time and keeps a future one', () => {
-    const draft = { ...createDraft([]), startsAt: NOW - 1, deadline: NOW + 1 };
-    expect(refreshDraft(draft, [], NOW)).toMatchObject({ startsAt: null, deadline: NOW + 1 });
+  it('resets a past time', () => {
+    expect(refreshDraft({ ...createDraft([]), startsAt: NOW - 1 }, [], NOW).startsAt).toBeNull();
+  });
+
+  it('keeps a future time', () => {
+    expect(refreshDraft({ ...createDraft([]), deadline: NOW + 1 }, [], NOW).deadline).toBe(NOW + 1);
+  });
+
+  it('keeps the request id before the deadline', () => {
+    const draft = { ...createDraft([]), requestId: 'sent', deadline: NOW + 1 };
+    expect(refreshDraft(draft, [], NOW).requestId).toBe('sent');
+  });
+
+  it('clears the request id once the deadline has passed', () => {
+    const draft = { ...createDraft([]), requestId: 'sent', deadline: NOW };
+    expect(refreshDraft(draft, [], NOW).requestId).toBeNull();
   });
 
   it('deselects a deleted class', () => {
     expect(refreshDraft(createDraft(['class', 'deleted']), [buildClass()], NOW).classIds).toEqual(['class']);
+  });
+});
+
+describe('applyDraftChanges', () => {
+  const sentDraft = { ...createDraft(['a']), requestId: 'sent' };
+
+  it('keeps the request id when a class is added', () => {
+    expect(applyDraftChanges(sentDraft, { classIds: ['a', 'b'] }).requestId).toBe('sent');
+  });
+
+  it('clears the request id when the deadline changes', () => {
+    expect(applyDraftChanges(sentDraft, { deadline: NOW }).requestId).toBeNull();
   });
 });

@@ -11,6 +11,7 @@ export const publish: Translation<typeof source> = {
   summary: '{{count}} classes · due {{deadline}}',
   summary_one: '1 class · due {{deadline}}',
   offline: 'Reconnect to publish. Your draft is kept.',
+  unconfirmed: 'It may have gone through. Retrying is safe; check your task list before you change it.',
   invalid: 'Fix what is marked in red first.',
   published: 'Published to {{count}} classes',
   published_one: 'Published to 1 class',

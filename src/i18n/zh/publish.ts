@@ -6,6 +6,7 @@ export const publish = {
   submitCorrection: '保存修改',
   summary: '{{count}} 个班 · {{deadline}} 截止',
   offline: '联网后才能发布，填好的内容不会丢。',
+  unconfirmed: '可能已经发出。直接重试不会重复；如需改动，请先到“任务”里确认。',
   invalid: '请先改好标红的地方。',
   published: '已发布到 {{count}} 个班',
   corrected: '任务已修改',
@@ -13,7 +14,7 @@ export const publish = {
   noClasses: { title: '先建一个班级', message: '任务要发给班级。建好班级，就能布置了。', action: '创建班级' },
   draft: {
     restored: '已恢复上次的草稿',
-    discard: '不要了',
+    discard: '删除草稿',
     discarded: '草稿已删除',
     saveFailed: '草稿没能存到手机上，发布前请不要离开本页。',
     replaced: '已替换原来的内容',
