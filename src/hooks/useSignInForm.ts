@@ -67,6 +67,8 @@ export function useSignInForm() {
     codeText,
     /** Null until a code has been requested for the number in `phoneText`. */
     resendAt: parsedPhone.ok && parsedPhone.value === lastRequest?.phone ? lastRequest.resendAt : null,
+    /** After too many wrong tries the issued code stays refused, also after the error's `retryAt`. */
+    isCodeLocked: signInAction.error?.code === 'rate-limited',
     isRequestingCode: requestAction.isPending,
     isSigningIn: signInAction.isPending,
     getError(target: ErrorTarget) {

@@ -43,3 +43,11 @@ test('offers a new code at once when the number changes', async () => {
   fireEvent.changeText(screen.getByLabelText('Mobile number'), '13900139000');
   expect(screen.getByRole('button', { name: 'Get code' })).toBeOnTheScreen();
 });
+
+test('asks for a new code after too many wrong tries', async () => {
+  jest.mocked(signInWithCode).mockRejectedValueOnce(new AppError('rate-limited', { retryAt: Date.now() }));
+  await renderAndRequestCode();
+  fireEvent.changeText(screen.getByLabelText('SMS code'), '042917');
+  await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  expect(screen.getByText('This code no longer works. Request a new one.')).toBeOnTheScreen();
+});

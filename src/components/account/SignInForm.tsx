@@ -41,7 +41,7 @@ export function SignInForm() {
             autoFocus
             label={t('auth.signIn.code')}
             placeholder={t('auth.signIn.codePlaceholder')}
-            hint={t('auth.signIn.codeHint')}
+            hint={t(form.isCodeLocked ? 'auth.signIn.codeLocked' : 'auth.signIn.codeHint')}
             value={form.codeText}
             onChangeText={form.changeCode}
             onSubmitEditing={form.signIn}

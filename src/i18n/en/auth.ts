@@ -9,6 +9,7 @@ export const auth: Translation<typeof source> = {
     code: 'SMS code',
     codePlaceholder: '6 digits',
     codeHint: 'The code works for 5 minutes.',
+    codeLocked: 'This code no longer works. Request a new one.',
     submit: 'Sign in',
     resend: 'Resend code',
     resendCountdown: 'Resend in {{seconds}} s',
