@@ -1,7 +1,7 @@
 const zh = {
   languageTag: 'zh-Hans',
   appName: '墨芽',
-  title: '老师邀请你加入班级',
+  title: '老师邀请您加入班级',
   description: '用墨芽陪孩子朗读、写字、读整本书',
   codeLabel: '班级邀请码',
   copy: '复制邀请码',

@@ -17,7 +17,7 @@ export const classes = {
     title: '创建班级',
     grade: '年级',
     number: '班号',
-    numberOption: '{{number}} 班',
+    numberOption: '{{number}}班',
     color: '班级颜色',
     colors: {
       mint: '薄荷绿',
@@ -28,7 +28,7 @@ export const classes = {
       lemon: '柠檬黄',
     },
     nextStep: '创建后会生成邀请码，可以直接分享到家长群',
-    duplicate: '本学年你已经有{{className}}了',
+    duplicate: '本学年已经创建过{{className}}了',
     openExisting: '打开{{className}}',
   },
   invite: {
@@ -45,7 +45,7 @@ export const classes = {
     messageCopied: '已复制，去家长群粘贴吧',
     linkCopied: '链接已复制',
     sheetTitle: '发到家长群',
-    shareTitle: '邀请你加入{{className}}',
+    shareTitle: '邀请您加入{{className}}',
     message:
       '各位家长好，我是{{schoolName}}{{className}}的语文老师{{teacherName}}。请带孩子加入我们的墨芽班级。\n\n邀请码：{{code}}\n{{url}}\n\n1. 点开链接，或在墨芽里粘贴这条消息\n2. 用家长的手机号登录\n3. 填写孩子的真实姓名',
     reset: '重置邀请码',
@@ -71,7 +71,7 @@ export const classes = {
     title: '班级',
     menu: '班级管理',
     tasks: '任务',
-    statistics: '学情统计',
+    statistics: '班级统计',
     delete: '删除班级',
     deleteTitle: '删除{{className}}？',
     deleteMessage:
@@ -90,7 +90,7 @@ export const classes = {
     isNew: '新加入',
     emptyTitle: '等待家长加入',
     emptyMessage: '孩子加入后，会立刻出现在这里。',
-    noMatchTitle: '没有找到这个学生',
+    noMatchTitle: '没有找到这位学生',
     noMatchMessage: '试试姓名里的一个字、拼音或首字母。',
     manage: '管理{{name}}',
     rename: '改名',
@@ -115,7 +115,7 @@ export const classes = {
     progress: '{{joinedCount}}/{{expectedCount}} 已加入',
     missingSummary: '还差：{{names}}',
     complete: '名单上的孩子都加入了',
-    intro: '粘贴全班名单，就能看到还有谁没加入。名单只有你能看到，不影响任何统计。',
+    intro: '粘贴全班名单，就能看到还有谁没加入。名单只有您能看到，不影响任何统计。',
     field: '全班名单',
     placeholder: '从 Excel 或微信接龙复制后粘贴到这里，也可以一行写一个姓名',
     preview: '识别出 {{count}} 个姓名',
