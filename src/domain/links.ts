@@ -8,6 +8,10 @@ export function buildTaskLink(taskId: string, studentId: string): string {
   return `${APP_LINK_BASE}task/${taskId}/${studentId}`;
 }
 
+export function buildJoinLink(code: string, appLinkBase = APP_LINK_BASE): string {
+  return `${appLinkBase}join/${code}`;
+}
+
 /** Returns the https form of an invite link. `inviteBaseUrl` is the URL of the `invitePage` function. */
 export function buildInviteUrl(inviteBaseUrl: string, code: string): string {
   return `${inviteBaseUrl}/invite/${code}`;

@@ -6,7 +6,7 @@ type NamedStudent = Pick<Student, 'name' | 'namePinyin'>;
 export type RosterSort = 'pinyin' | 'flowers';
 
 /** Orders by pinyin, and homophones by name, so the order does not depend on the order of the input. */
-export function compareByPinyin(a: NamedStudent, b: NamedStudent): number {
+function compareByPinyin(a: NamedStudent, b: NamedStudent): number {
   return compareCodeUnits(a.namePinyin, b.namePinyin) || compareCodeUnits(a.name, b.name);
 }
 

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 
 import { findInviteCode } from '../../../src/domain/input/inviteCode';
+import { buildJoinLink } from '../../../src/domain/links';
 import { PAGE_SCRIPT, PAGE_STYLE, renderInvalidLinkPage, renderInvitePage } from './invitePageHtml';
 import { INVITE_PAGE_TEXT } from './invitePageText';
 
@@ -44,7 +45,7 @@ export function createInvitePageHandler(appLinkBase: string) {
     }
     const invite = {
       code,
-      appLink: `${appLinkBase}join/${code}`,
+      appLink: buildJoinLink(code, appLinkBase),
       isWeChat: /MicroMessenger/i.test(userAgent),
     };
     response.writeHead(200, RESPONSE_HEADERS).end(renderInvitePage(text, invite));

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { APP_LINK_BASE } from '../../domain/links';
+import { buildJoinLink } from '../../domain/links';
 import { useSnackbarAction } from '../../hooks/useSnackbarAction';
 import { openLink } from '../../services/linkService';
 import { signOut } from '../../services/signOutService';
@@ -18,7 +18,7 @@ export function TeacherJoinNotice({ code, onClose }: TeacherJoinNoticeProps) {
   const { t } = useTranslation();
   const switchAction = useSnackbarAction(async () => {
     await signOut();
-    openLink(`${APP_LINK_BASE}join/${code}`);
+    openLink(buildJoinLink(code));
   });
 
   const footer = (

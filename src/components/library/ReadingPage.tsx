@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { isPinyinShownByDefault } from '../../domain/pinyinDisplay';
 import { countCodePoints } from '../../domain/text';
 import { colors, space } from '../../theme/tokens';
 import { ReadingText } from '../text/ReadingText';
@@ -10,7 +11,6 @@ import { SwitchRow } from '../ui/SwitchRow';
 import { Text } from '../ui/Text';
 import { formatByline } from './libraryLabels';
 
-const LAST_GRADE_WITH_PINYIN = 2;
 /** The longest title that fits one line at the display size on a 320-point screen. */
 const MAX_DISPLAY_TITLE_LENGTH = 7;
 
@@ -29,7 +29,7 @@ interface ReadingPageProps {
 /** A text with its title, byline and pinyin switch, as a child reads it. */
 export function ReadingPage({ passage, grade }: ReadingPageProps) {
   const { t } = useTranslation();
-  const [showsPinyin, setShowsPinyin] = useState(grade <= LAST_GRADE_WITH_PINYIN);
+  const [showsPinyin, setShowsPinyin] = useState(isPinyinShownByDefault(grade));
   const byline = formatByline(passage);
   return (
     <Card style={styles.page}>
