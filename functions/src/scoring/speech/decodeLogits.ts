@@ -29,11 +29,11 @@ export function decodeLogits(
 /** Applies softmax to one frame and sums it by syllable. Returns null for a frame that is clearly blank. */
 function decodeFrame(logits: Float32Array, inventory: SyllableInventory, timeMs: number): Observation | null {
   const blankLogit = logits[0]!;
+  if (!hasTokenAbove(logits, blankLogit + MIN_RELATIVE_LOGIT)) return null;
   let maxLogit = -Infinity;
   for (let token = 1; token < logits.length; token++) {
     if (logits[token]! > maxLogit) maxLogit = logits[token]!;
   }
-  if (maxLogit - blankLogit < MIN_RELATIVE_LOGIT) return null;
 
   const probabilities = new Float32Array(inventory.syllables.length);
   let nonBlankSum = 0;
@@ -46,6 +46,22 @@ function decodeFrame(logits: Float32Array, inventory: SyllableInventory, timeMs:
   const sum = nonBlankSum + Math.exp(blankLogit - maxLogit);
   for (let id = 0; id < probabilities.length; id++) probabilities[id]! /= sum;
   return { timeMs, strength: nonBlankSum / sum, probabilities };
+}
+
+/** Ignores the blank. It reads nearly every logit of a recording, so the loop is unrolled. */
+function hasTokenAbove(logits: Float32Array, min: number): boolean {
+  let token = logits.length - 1;
+  for (; token >= 4; token -= 4) {
+    if (
+      logits[token]! > min ||
+      logits[token - 1]! > min ||
+      logits[token - 2]! > min ||
+      logits[token - 3]! > min
+    ) {
+      return true;
+    }
+  }
+  return logits.subarray(1, token + 1).some((logit) => logit > min);
 }
 
 /** Non-maximum suppression. Returns groups in time order, with their maxima more than `radiusMs` apart. */
