@@ -39,7 +39,7 @@ export const work = {
     draft: '还没提交',
     saved: '已保存在手机',
     uploading: '正在上传…',
-    needsTeacher: '等老师批改',
+    needsTeacher: '等老师评分',
     scored: '已评分',
     refused: '没交成功',
     revised: '任务有改动',
