@@ -40,6 +40,7 @@ export function useFamilyResults(student: StudentKey | null): PagedQueries<Famil
     live,
     hasMore: submissions.hasMore,
     isLoadingMore: parts.some((part) => part.isLoadingMore),
+    loadMoreError: parts.find((part) => part.loadMoreError)?.loadMoreError,
     loadMore: () => parts.forEach((part) => part.loadMore()),
   };
 }
