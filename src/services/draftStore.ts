@@ -15,26 +15,31 @@ export interface DraftStore {
   deleteDraft: (draftId: string) => Promise<void>;
 }
 
+/** Shared by every open store, because a pending request can change its store after Publish has reopened. */
+const draftsByUserId = new Map<string, SavedDraft[]>();
+
 function getStorageKey(userId: string): string {
   return `publishDrafts/v1/${userId}`;
 }
 
 export function clearPublishDrafts(userId: string): Promise<void> {
+  draftsByUserId.delete(userId);
   return removeJson(getStorageKey(userId));
 }
 
 export async function openDraftStore(userId: string): Promise<DraftStore> {
   const storageKey = getStorageKey(userId);
-  let savedDrafts = parseSavedDrafts(await readJson(storageKey));
+  draftsByUserId.set(userId, parseSavedDrafts(await readJson(storageKey)));
+  const getDrafts = () => draftsByUserId.get(userId) ?? [];
 
   function writeDrafts(drafts: SavedDraft[]): Promise<void> {
-    savedDrafts = drafts;
+    draftsByUserId.set(userId, drafts);
     return writeJson(storageKey, drafts);
   }
 
   return {
-    findDraft: (origin) => findSavedDraft(savedDrafts, origin),
-    saveDraft: (savedDraft) => writeDrafts(upsertSavedDraft(savedDrafts, savedDraft)),
-    deleteDraft: (draftId) => writeDrafts(removeSavedDraft(savedDrafts, draftId)),
+    findDraft: (origin) => findSavedDraft(getDrafts(), origin),
+    saveDraft: (savedDraft) => writeDrafts(upsertSavedDraft(getDrafts(), savedDraft)),
+    deleteDraft: (draftId) => writeDrafts(removeSavedDraft(getDrafts(), draftId)),
   };
 }
