@@ -27,6 +27,7 @@ import {
   recordTake,
 } from './support/familySteps';
 import { expect, requireSpeechModel, test, type OpenApp } from './support/fixtures';
+import { disconnectPage } from './support/offline';
 import { listTeacherTasks, publishDraft } from './publishSupport';
 
 const SCORING_TIMEOUT = { timeout: MINUTE_MS };
@@ -210,7 +211,9 @@ test.describe('acceptance', { tag: '@acceptance' }, () => {
 
     expect((await countPushes()) - initialPushCount).toBe(2);
     const [reminder] = await listDocuments(backend.collections.reminders.where('taskId', '==', task.id));
-    const nextAllowedTime = toShanghaiClock(reminder.sentAt + 30 * MINUTE_MS).format('HH:mm');
+    const nextAllowedTime = toShanghaiClock((Math.ceil(reminder.sentAt / MINUTE_MS) + 30) * MINUTE_MS).format(
+      'HH:mm',
+    );
     await expect(getButton(page, `Next reminder at ${nextAllowedTime}`)).toBeDisabled();
   });
 
@@ -230,7 +233,7 @@ test.describe('acceptance', { tag: '@acceptance' }, () => {
     const { parent, task, taskPath } = await createAssignment();
     const page = await openApp({ account: parent, path: taskPath, microphone: READING_MICROPHONE });
     await expect(getButton(page, 'Record')).toBeVisible();
-    await page.context().setOffline(true);
+    await disconnectPage(page);
 
     await recordTake(page, 9);
     await getButton(page, 'Submit').click();

@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import { getUrls, TEST_PROFILE } from '../../dev/profiles';
 import { ROOT_DIRECTORY } from '../../dev/stack/environment';
 import { expect, expectNoSeriousAxeViolations, test } from '../e2e/support/fixtures';
+import { disconnectPage } from '../e2e/support/offline';
 import { navigateInApp } from '../e2e/support/navigation';
 import { listDemoScreens, listEmptyScreens, type ScreenList } from './screenLists';
 
@@ -62,7 +63,7 @@ for (const language of ['zh', 'en'] as const) {
       const page = await openApp({ account, language, path: START_PATH });
       await page.getByRole('heading').first().waitFor();
       await captureScreens(page, paths, 'full', language);
-      await page.context().setOffline(true);
+      await disconnectPage(page);
       await captureScreens(page, paths, 'offline', language);
     }
   });

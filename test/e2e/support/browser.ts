@@ -5,6 +5,24 @@ import { getUrls, TEST_PROFILE } from '../../../dev/profiles';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/**
+ * The omnibox popups cost a renderer process per context. Chromium reads only the last --disable-features, so
+ * this list repeats the entries of Playwright's that keep it off the network and keep pages deterministic.
+ */
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'AimEnabled',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export const PHONE_CONTEXT = {
   baseURL: getUrls(TEST_PROFILE).web,
   viewport: { width: 390, height: 844 },
@@ -28,6 +46,7 @@ export function getLaunchOptions(microphone?: string): LaunchOptions {
     '--autoplay-policy=no-user-gesture-required',
     '--disable-gpu',
     '--disable-quic',
+    `--disable-features=${DISABLED_FEATURES.join()}`,
   ];
   if (microphone === 'denied') args.push('--deny-permission-prompts');
   else args.push('--use-fake-ui-for-media-stream');
