@@ -5,7 +5,7 @@ import { computeMedian } from './statistics';
 
 /** Copies of one character are alike in any careful hand, so the page must show this many different ones. */
 const MIN_DISTINCT_CHARACTER_COUNT = 4;
-/** Limits on the page's medians. The neatest real page has 0.12 and 1.3 for the first two. */
+/** Limits on the page's medians. The neatest real page has 0.12 and 1.2 for the first two. */
 const MAX_UNEVENNESS = 0.1;
 const MAX_DISPLACEMENT = 0.5;
 const MAX_SIZE_DIFFERENCE = 0.035;
