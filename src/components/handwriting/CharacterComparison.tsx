@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getScoreBand } from '../../domain/bands';
 import type { StrokeOutline } from '../../domain/entities';
 import type { CharacterResult } from '../../domain/handwritingResults';
+import { SUB_SCORE_NAMES } from '../../domain/subScores';
 import { layout } from '../../theme/layout';
 import { bandTints, space } from '../../theme/tokens';
 import { Notice } from '../ui/Notice';
@@ -18,7 +19,6 @@ interface CharacterComparisonProps {
 }
 
 const SQUARE_SIZE = 134;
-const SUB_SCORE_KEYS = ['stroke', 'structure', 'neatness'] as const;
 
 export function CharacterComparison({ result: { char, written }, outline }: CharacterComparisonProps) {
   const { t } = useTranslation();
@@ -39,7 +39,7 @@ export function CharacterComparison({ result: { char, written }, outline }: Char
         </View>
       </View>
       {written ? (
-        SUB_SCORE_KEYS.map((key) => (
+        SUB_SCORE_NAMES.handwriting.map((key) => (
           <View key={key} style={styles.stack}>
             <View style={layout.row}>
               <Text style={layout.fill}>{t(`common.subScores.${key}`)}</Text>

@@ -34,7 +34,10 @@ export function ClassHandwriting({ task, entries, onOpenReport, onFollowUp }: Cl
   const [selectedChar, setSelectedChar] = useState<string | null>(null);
   const targets = listTargetCharacters(task.targetChars, task.pinyin);
   const characters = summarizeClassCharacters(targets, entries);
-  const selected = characters.find(({ char }) => char === selectedChar) ?? characters[0];
+  // The first ranking is kept, so that an arriving result changes neither the chips nor the selection.
+  const [chipOrder, setChipOrder] = useState<string[]>([]);
+  if (chipOrder.length === 0 && characters.length > 0) setChipOrder(characters.map(({ char }) => char));
+  const selected = characters.find(({ char }) => char === (selectedChar ?? chipOrder[0]));
   if (!selected) {
     return (
       <EmptyState
@@ -58,7 +61,7 @@ export function ClassHandwriting({ task, entries, onOpenReport, onFollowUp }: Cl
         <ChipGroup
           scroll
           label={t('handwriting.class.chooseCharacter')}
-          options={characters.map(({ char }) => ({ value: char, label: char }))}
+          options={chipOrder.map((char) => ({ value: char, label: char }))}
           value={selected.char}
           onChange={setSelectedChar}
         />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { PhotoGeometry } from '../../domain/entities';
 import { fitSize, rotateSize } from '../../domain/photoLayout';
-import { useMediaUrl } from '../../hooks/useMediaUrl';
+import { useRenewedMediaUrl } from '../../hooks/useMediaUrl';
 import { formatError } from '../../i18n/format';
 import { layout } from '../../theme/layout';
 import { colors, radii, space } from '../../theme/tokens';
@@ -27,7 +27,7 @@ const MAX_HEIGHT = 440;
 
 export function SubmittedPhoto({ mediaKey, geometry, number, marks, onRetry }: SubmittedPhotoProps) {
   const { t } = useTranslation();
-  const url = useMediaUrl(mediaKey);
+  const url = useRenewedMediaUrl(mediaKey);
   const [width, setWidth] = useState(0);
   const [loadedGeometry, setLoadedGeometry] = useState(DEFAULT_GEOMETRY);
   const [hasImageFailed, setHasImageFailed] = useState(false);
@@ -66,9 +66,9 @@ export function SubmittedPhoto({ mediaKey, geometry, number, marks, onRetry }: S
           <MarkedPhoto
             {...photo}
             size={size}
-            onLoad={({ source }) =>
-              setLoadedGeometry({ width: source.width, height: source.height, rotation: 0 })
-            }
+            onLoad={({ source }) => {
+              if (!geometry) setLoadedGeometry({ width: source.width, height: source.height, rotation: 0 });
+            }}
             onError={() => setHasImageFailed(true)}
           />
           <View style={styles.zoomHint}>
