@@ -16,5 +16,9 @@ function readBackendSettings(): BackendSettings {
 }
 
 export default function createExpoConfig({ config }: ConfigContext): Partial<ExpoConfig> {
-  return { ...config, extra: { ...config.extra, ...readBackendSettings() } };
+  return {
+    ...config,
+    android: { ...config.android, googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined },
+    extra: { ...config.extra, ...readBackendSettings() },
+  };
 }

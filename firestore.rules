@@ -40,6 +40,8 @@ service cloud.firestore {
 
     match /users/{userId} {
       allow get: if isUser(userId);
+      // A deleted account may see that its document is gone, so its other phones clear their data.
+      allow get: if resource == null && request.auth != null && request.auth.uid == userId;
     }
 
     match /teacherProfiles/{userId} {

@@ -9,7 +9,7 @@ import { UiProvider } from '../components/ui/UiProvider';
 import { AccountContext } from '../hooks/useAccount';
 import { useFamilyBackgroundWork } from '../hooks/useFamilyBackgroundWork';
 import { useLiveDocument } from '../hooks/useLive';
-import { handleAccountDenied } from '../services/accountService';
+import { clearDeletedAccount } from '../services/accountService';
 import { getLiveData } from '../services/live';
 import { startReconnecting } from '../services/liveStores';
 import { clearDataOnSessionEnd } from '../services/signOutService';
@@ -24,16 +24,16 @@ function FamilyOverlay() {
 function AccountGate({ userId }: { userId: string }) {
   const account = useLiveDocument('users', userId);
   const user = getLiveData(account);
-  const isAccountDeleted =
-    user === null || (account.status === 'failed' && account.error.code === 'forbidden');
+  // A denied read is not proof of deletion, so it shows an error and keeps unsent work.
+  const isAccountDeleted = user === null;
 
   useEffect(() => startReconnecting(), []);
   useEffect(() => clearDataOnSessionEnd(userId), [userId]);
   useEffect(() => {
-    if (isAccountDeleted) void handleAccountDenied(userId);
+    if (isAccountDeleted) void clearDeletedAccount(userId);
   }, [isAccountDeleted, userId]);
 
-  if (account.status === 'failed' && !isAccountDeleted) {
+  if (account.status === 'failed') {
     return (
       <BrandBackdrop>
         <Card>

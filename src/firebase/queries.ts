@@ -2,6 +2,9 @@ import type { ClientCollections } from '../domain/entities';
 
 export type CollectionName = keyof ClientCollections;
 
+/** Firestore's limit on the values of one `in` filter. */
+export const MAX_IN_FILTER_SIZE = 30;
+
 type Filter = readonly [field: string, operator: '==' | 'in', value: string | readonly string[]];
 
 /** A Firestore query as plain data. Its JSON is also its key in the list mirror. */
@@ -65,6 +68,15 @@ export const queries = {
     selectWhereEqual('tasks', { teacherId, classId }),
   batchTasks: (teacherId: string, batchId: string) => selectWhereEqual('tasks', { teacherId, batchId }),
   taskReminders: (teacherId: string, taskId: string) => selectWhereEqual('reminders', { teacherId, taskId }),
+
+  /** `taskIds` has at most `MAX_IN_FILTER_SIZE` entries. */
+  reportsOfTasks: (teacherId: string, taskIds: readonly string[]): QuerySpec<'reports'> => ({
+    collection: 'reports',
+    filters: [
+      ['teacherId', '==', teacherId],
+      ['taskId', 'in', taskIds],
+    ],
+  }),
 
   familyOpenTasks: (classId: string) => selectOpenTasks({ classId }),
   familyEndedTasks: (classId: string, limit: number) => selectEndedTasks({ classId }, limit),

@@ -4,6 +4,7 @@ import { listStartedTasks } from '../domain/statistics/terms';
 import { queries } from '../firebase/queries';
 import { combineLive, getLiveData, mapLive, type Live } from '../services/live';
 import { useAccount } from './useAccount';
+import { useClassTasks } from './useClassRecords';
 import { useLiveQuery } from './useLive';
 import { useNow } from './useNow';
 import { useRequiredDocument } from './useRequiredDocument';
@@ -15,8 +16,7 @@ export function useStudentStatistics(studentId: string): Live<StudentHistory> {
   const teacherId = useAccount().id;
   const now = useNow();
   const student = useRequiredDocument('students', studentId);
-  const classId = getLiveData(student)?.classId;
-  const tasks = useLiveQuery(classId ? queries.teacherClassTasks(teacherId, classId) : null);
+  const tasks = useClassTasks(getLiveData(student)?.classId);
   const reports = useLiveQuery(queries.work('reports', { teacherId }, { studentId }));
   const flowers = useLiveQuery(queries.work('flowers', { teacherId }, { studentId }));
 

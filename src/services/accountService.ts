@@ -2,7 +2,6 @@ import type { CallRequest } from '../domain/calls';
 import { callFunction } from '../firebase/calls';
 import { accountDeletedStore } from './accountDeletedStore';
 import { clearPublishDrafts } from './draftStore';
-import { getSignedInUserId } from './sessionService';
 import { signOut } from './signOutService';
 import { clearAccountWork, clearStudentWork } from './workService';
 
@@ -20,21 +19,13 @@ export async function withdrawChild(userId: string, studentId: string): Promise<
   await clearStudentWork(userId, studentId);
 }
 
-async function clearDeletedAccount(userId: string): Promise<void> {
+/** Deletes what this device stores for an account that the server has deleted, and signs out. */
+export async function clearDeletedAccount(userId: string): Promise<void> {
   accountDeletedStore.set(true);
   await Promise.all([clearAccountWork(userId), clearPublishDrafts(userId), signOut()]);
 }
 
-/** Deletes the account on the server, then its drafts and queued work on this device, and signs out. */
 export async function deleteAccount(userId: string): Promise<void> {
   await callFunction('deleteAccount', {});
   await clearDeletedAccount(userId);
-}
-
-/**
- * Handles a denied read of the user document of `userId`. While that user is signed in, a denial means that
- * the account was deleted, possibly on another device. After a sign-out it does not, so queued work stays.
- */
-export async function handleAccountDenied(userId: string): Promise<void> {
-  if (getSignedInUserId() === userId) await clearDeletedAccount(userId);
 }

@@ -135,7 +135,7 @@ test.describe('the learning process', { tag: '@live' }, () => {
     const { teacher, statisticsPath } = await seedTerm();
     const page = await openApp({ account: teacher, path: statisticsPath });
 
-    const lines = await downloadCsvLines(page.getByRole('button', { name: 'Export this term' }));
+    const lines = await downloadCsvLines(page.getByRole('button', { name: 'Export these scores' }));
 
     expect(lines).toEqual([
       '\uFEFFName,第一课 (2025-09-01),第二课 (2025-09-02),Average,Completion (%),Flowers',

@@ -108,6 +108,14 @@ test.each(READABLE_COLLECTION_NAMES)('%s denies everything to owners who are in 
   expect(await measureAccess(name)).toEqual(excludeActors(ACCESS_TABLE[name], ['ownTeacher', 'ownParent']));
 });
 
+test('only a deleted account itself can see that its user document is gone', async () => {
+  await writeAsServer({ 'deletions/ownParent': { kind: 'account' }, 'users/ownParent': null });
+  const allowedActors = await listAllowedActors((firestore) =>
+    getDocFromServer(doc(firestore, 'users/ownParent')),
+  );
+  expect(allowedActors).toEqual(['ownParent']);
+});
+
 test('only schools and the library can be listed without an owner filter', async () => {
   const actorLists = await Promise.all(
     READABLE_COLLECTION_NAMES.map((name) =>

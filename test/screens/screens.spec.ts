@@ -63,7 +63,7 @@ for (const language of ['zh', 'en'] as const) {
       const page = await openApp({ account, language, path: START_PATH });
       await page.getByRole('heading').first().waitFor();
       await captureScreens(page, paths, 'full', language);
-      await disconnectPage(page);
+      await (account ? disconnectPage(page) : page.context().setOffline(true));
       await captureScreens(page, paths, 'offline', language);
     }
   });

@@ -73,7 +73,7 @@ export function TermStatistics({ tasks, records, exportTitle, now }: TermStatist
           <Button
             variant="secondary"
             icon="download"
-            label={t('statistics.exportTerm')}
+            label={t('statistics.exportScores')}
             loading={exporting.isPending}
             onPress={exporting.run}
           />

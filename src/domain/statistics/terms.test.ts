@@ -1,6 +1,6 @@
 import { buildReadAloudTask, NOW } from '../../../test/builders';
 import { fromShanghaiClock } from '../time';
-import { getTerm, groupTasksByTerm } from './terms';
+import { getTerm, groupTasksByTerm, listPeriods } from './terms';
 
 test.each([
   ['2026-08-01T00:00', '2026-autumn'],
@@ -26,5 +26,21 @@ describe('groupTasksByTerm', () => {
     expect(groupTasksByTerm([buildReadAloudTask({ status: 'scheduled', startsAt: NOW + 1 })], NOW)).toEqual(
       [],
     );
+  });
+});
+
+describe('listPeriods', () => {
+  const buildTasks = (count: number) =>
+    Array.from({ length: count }, (_, index) =>
+      buildReadAloudTask({ id: `task-${index}`, startsAt: NOW - count + index }),
+    );
+
+  it('offers only the term when it has 20 tasks', () => {
+    expect(listPeriods(buildTasks(20), NOW)).toMatchObject([{ term: getTerm(NOW) }]);
+  });
+
+  it('defaults to the last 20 tasks of a longer term', () => {
+    const tasks = buildTasks(21);
+    expect(listPeriods(tasks, NOW).map((period) => period.tasks)).toEqual([tasks.slice(1), tasks]);
   });
 });

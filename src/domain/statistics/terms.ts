@@ -41,3 +41,23 @@ export function groupTasksByTerm(tasks: readonly Task[], now: EpochMs): TermTask
   }
   return [...groups.values()].reverse();
 }
+
+export const RECENT_TASK_COUNT = 20;
+
+/** The tasks that class statistics cover: a term's, or the latest ones when `term` is null. */
+export interface Period {
+  id: string;
+  term: Term | null;
+  tasks: Task[];
+}
+
+/**
+ * Returns the periods to choose from, the default first. A long term is not the default, because showing a
+ * period reads every report in it.
+ */
+export function listPeriods(tasks: readonly Task[], now: EpochMs): Period[] {
+  const termPeriods = groupTasksByTerm(tasks, now).map((group) => ({ id: group.term.id, ...group }));
+  const latestTermTasks = termPeriods[0]?.tasks ?? [];
+  if (latestTermTasks.length <= RECENT_TASK_COUNT) return termPeriods;
+  return [{ id: 'recent', term: null, tasks: latestTermTasks.slice(-RECENT_TASK_COUNT) }, ...termPeriods];
+}

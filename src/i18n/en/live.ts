@@ -139,8 +139,8 @@ export const live: Translation<typeof source> = {
     nextWeek: 'Next week',
     loggedStudents: 'Logged',
     dayCount: '{{metDayCount}}/{{taskDayCount}} days',
-    late: 'Entered late',
-    offline: 'Entered offline',
+    late: 'Logged late',
+    offline: 'Logged offline',
   },
   events: {
     opened: 'Opened the task',

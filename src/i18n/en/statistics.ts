@@ -4,7 +4,8 @@ import type { statistics as source } from '../zh/statistics';
 export const statistics: Translation<typeof source> = {
   classTitle: 'Class statistics',
   studentTitle: 'Pupil',
-  term: 'Term',
+  period: 'Period',
+  recentTasks: 'Last {{taskCount}} tasks',
   terms: {
     autumn: 'Autumn {{startYear}}',
     spring: 'Spring {{endYear}}',
@@ -12,7 +13,7 @@ export const statistics: Translation<typeof source> = {
   taskCount: 'Tasks',
   flowers: 'Flowers',
   trend: 'Ended tasks over time',
-  exportTerm: 'Export this term (CSV)',
+  exportScores: 'Export these scores (CSV)',
   mostImproved: 'Most improved',
   mostImprovedHint: 'Compares the earlier and later half of each type of task.',
   mostImprovedEmpty: 'Pupils whose scores rise appear here after two tasks of one type.',

@@ -69,7 +69,7 @@ export const work: Translation<typeof source> = {
     replaceConfirm: 'Submit again',
   },
   queue: {
-    savedMessage: 'It is queued, and uploads by itself when you are back online.',
+    savedMessage: 'It is queued, and uploads by itself when you are back online with the app open.',
     retryingMessage: 'We cannot reach the server yet. We keep trying, and nothing is lost.',
     uploadingMessage: 'Nearly there. It continues if you leave this page.',
     draftMessage: 'This work was not submitted. It is still on this phone.',

@@ -1,7 +1,8 @@
 export const statistics = {
   classTitle: '班级统计',
   studentTitle: '学生表现',
-  term: '学期',
+  period: '统计范围',
+  recentTasks: '最近 {{taskCount}} 个任务',
   terms: {
     autumn: '{{startYear}}–{{endYear}} 学年上学期',
     spring: '{{startYear}}–{{endYear}} 学年下学期',
@@ -9,7 +10,7 @@ export const statistics = {
   taskCount: '任务数',
   flowers: '小红花',
   trend: '历次任务趋势（已结束）',
-  exportTerm: '导出本学期成绩表（CSV）',
+  exportScores: '导出成绩表（CSV）',
   mostImproved: '进步最大',
   mostImprovedHint: '按同类任务前后两个阶段的平均分比较。',
   mostImprovedEmpty: '同类任务做过两次以后，分数上升的孩子会列在这里。',

@@ -62,7 +62,7 @@ export const work = {
     replaceConfirm: '确定再交',
   },
   queue: {
-    savedMessage: '联网后会自动上传，不用再点提交。',
+    savedMessage: '联网后打开墨芽就会自动上传，不用再点提交。',
     retryingMessage: '暂时连不上服务器，会自动重试，作业不会丢。',
     uploadingMessage: '马上就好。离开这一页也会继续上传。',
     draftMessage: '这份作业没有提交，还留在这部手机里。',

@@ -7,9 +7,9 @@ import { EmptyState } from '../../../components/ui/EmptyState';
 import { LiveContent } from '../../../components/ui/LiveContent';
 import { Screen } from '../../../components/ui/Screen';
 import { MINUTE_MS } from '../../../domain/durations';
-import { groupTasksByTerm, type Term } from '../../../domain/statistics/terms';
+import { listPeriods, RECENT_TASK_COUNT, type Period } from '../../../domain/statistics/terms';
 import { useClass } from '../../../hooks/useClasses';
-import { useClassRecords } from '../../../hooks/useClassRecords';
+import { useClassRecords, useClassTasks } from '../../../hooks/useClassRecords';
 import { useNow } from '../../../hooks/useNow';
 import { combineLive, getLiveData } from '../../../services/live';
 import type { ScreenProps } from '../../navigation/routes';
@@ -19,14 +19,17 @@ export function ClassStatisticsScreen({ route, navigation }: ScreenProps<'ClassS
   const { classId } = route.params;
   const now = useNow(MINUTE_MS);
   const schoolClass = useClass(classId);
-  const records = useClassRecords(classId);
-  const [selectedTermId, setSelectedTermId] = useState<string | null>(null);
+  const tasks = useClassTasks(classId);
+  const [selectedPeriodId, setSelectedPeriodId] = useState<string | null>(null);
+  const periods = listPeriods(getLiveData(tasks) ?? [], now);
+  const selected = periods.find((period) => period.id === selectedPeriodId) ?? periods[0];
+  const records = useClassRecords(classId, selected?.tasks ?? []);
 
-  const terms = groupTasksByTerm(getLiveData(records)?.tasks ?? [], now);
-  const selected = terms.find(({ term }) => term.id === selectedTermId) ?? terms[0];
-  const formatTerm = ({ season, schoolYear }: Term) =>
-    t(`statistics.terms.${season}`, { startYear: schoolYear, endYear: schoolYear + 1 });
-  const subtitleParts = [getLiveData(schoolClass)?.name, selected && formatTerm(selected.term)];
+  const formatPeriod = ({ term }: Period) =>
+    term
+      ? t(`statistics.terms.${term.season}`, { startYear: term.schoolYear, endYear: term.schoolYear + 1 })
+      : t('statistics.recentTasks', { taskCount: RECENT_TASK_COUNT });
+  const subtitleParts = [getLiveData(schoolClass)?.name, selected && formatPeriod(selected)];
 
   return (
     <Screen
@@ -35,24 +38,24 @@ export function ClassStatisticsScreen({ route, navigation }: ScreenProps<'ClassS
       subtitle={subtitleParts.filter(Boolean).join(' · ')}
       classColor={getLiveData(schoolClass)?.color}
       headerContent={
-        terms.length > 1 && (
+        periods.length > 1 && (
           <ChipGroup
             scroll
-            label={t('statistics.term')}
-            options={terms.map(({ term }) => ({ value: term.id, label: formatTerm(term) }))}
-            value={selected?.term.id ?? null}
-            onChange={setSelectedTermId}
+            label={t('statistics.period')}
+            options={periods.map((period) => ({ value: period.id, label: formatPeriod(period) }))}
+            value={selected?.id ?? null}
+            onChange={setSelectedPeriodId}
           />
         )
       }
     >
-      <LiveContent padded live={combineLive({ schoolClass, records })}>
+      <LiveContent padded live={combineLive({ schoolClass, tasks, records })}>
         {(data) =>
           selected ? (
             <TermStatistics
               tasks={selected.tasks}
               records={data.records}
-              exportTitle={`${data.schoolClass.name} ${formatTerm(selected.term)}`}
+              exportTitle={`${data.schoolClass.name} ${formatPeriod(selected)}`}
               now={now}
             />
           ) : (
