@@ -2,6 +2,7 @@
 import { networkInterfaces } from 'node:os';
 import { parseArgs, stripVTControlCharacters } from 'node:util';
 
+import { findSpeechModelFiles } from '../functions/src/scoring/speech/modelFiles';
 import { loadLibrary } from '../scripts/library/loadLibrary';
 import { MINUTE_MS } from '../src/domain/durations';
 import { DEMO_LOGINS } from './demo/logins';
@@ -31,7 +32,7 @@ function printNotableLine(line: string): void {
 }
 
 function printInstructions(networkAddress: string | null): void {
-  const speechModelDirectory = process.env.SPEECH_MODEL_DIR;
+  const speechModelName = findSpeechModelFiles()?.name;
   console.log(`
 墨芽 (Inksprout) is ready.
 
@@ -40,7 +41,7 @@ function printInstructions(networkAddress: string | null): void {
   Sign in   Tap the small tab on the right edge of the app. It lists these numbers and shows each SMS code.
 ${DEMO_LOGINS.map(({ phone, label }) => `            ${phone}  ${label}`).join('\n')}
   Watch     npm run dev:evening, in another terminal, plays a class submitting.
-  Speech    ${speechModelDirectory ?? 'SPEECH_MODEL_DIR is not set, so a stand-in hears only length and pauses.'}
+  Speech    ${speechModelName ?? 'SPEECH_MODEL_DIR names no model, so a stand-in hears only length and pauses.'}
 
 Press Ctrl-C to stop. Data is kept in .dev-data/dev; delete that directory to start again.
 `);

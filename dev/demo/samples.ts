@@ -67,7 +67,7 @@ function createPageSample(task: HandwritingTask, difficulty: number, random: Ran
   const pageVariant = Math.floor(Math.sqrt(difficulty) * 8);
   const sampleScore = (index: number) =>
     Math.round(
-      Math.min(99, 93 - 34 * difficulty - 18 * getCharacterDifficulty(task, index) + sampleNoise(random, 5)),
+      Math.min(99, 97 - 36 * difficulty - 18 * getCharacterDifficulty(task, index) + sampleNoise(random, 5)),
     );
   return createHandwritingSample({
     targetChars: task.targetChars,

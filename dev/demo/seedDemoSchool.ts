@@ -74,8 +74,8 @@ async function seedDemoSchool(backend: LocalBackend): Promise<void> {
     ...(await seedRoster(backend, firstClass, FIRST_CLASS_NAMES)),
     ...(await seedRoster(backend, secondClass, SECOND_CLASS_NAMES)),
   ];
-  const expectedNames = [...SECOND_CLASS_NAMES, ...UNJOINED_NAMES];
-  await backend.call('updateClass', teacher.userId, { classId: secondClass.id, expectedNames });
+  const expectedNames = [...FIRST_CLASS_NAMES, ...UNJOINED_NAMES];
+  await backend.call('updateClass', teacher.userId, { classId: firstClass.id, expectedNames });
 
   const tasks: Task[] = [];
   for (const { content, startDay, endDay } of TASK_PLAN) {

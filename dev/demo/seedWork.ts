@@ -9,7 +9,7 @@ import { storeAttempt } from '../seed/attempts';
 import { requireDocument } from '../seed/documents';
 import type { LocalBackend } from '../stack/localBackend';
 import { createSample, readClip } from './samples';
-import { createRandomFor, getDifficulty } from './students';
+import { createRandomFor, FEATURED_CHILD_NAME, getDifficulty } from './students';
 
 const LOG_NOTES = [
   '石猴第一个跳进水帘洞，真勇敢',
@@ -25,6 +25,9 @@ const TEACHER_COMMENTS = [
   '比上次进步了，老师为你高兴。',
   '标出来的字再练一练就更好了。',
 ];
+
+/** Above every probability of skipping work in this file, and below every probability of submitting it. */
+const FEATURED_CHILD_SAMPLE = 0.24;
 
 function selectRandomItem(items: string[], random: Random): string {
   return items[Math.floor(random() * items.length)] ?? '';
@@ -88,12 +91,17 @@ async function seedAttempts(
 
 /** Seeds what `student` has done for `task`: nothing, an opening, daily logs, or attempts. */
 async function seedStudentWork(backend: LocalBackend, task: Task, student: Student): Promise<void> {
-  const random = createRandomFor(student.name, task.title);
+  const random =
+    student.name === FEATURED_CHILD_NAME
+      ? () => FEATURED_CHILD_SAMPLE
+      : createRandomFor(student.name, task.title);
   const isEnded = task.status === 'ended';
   if (random() < (isEnded ? 0.01 : 0.08) + 0.15 * getDifficulty(student)) return;
 
   const id = getWorkId(task.id, student.id);
-  const openedAt = Math.round(task.startsAt + (1.5 + 3 * random()) * HOUR_MS);
+  const openedAt = Math.round(
+    task.startsAt + (task.type === 'book_reading' ? 2 * random() : 1.5 + 3 * random()) * HOUR_MS,
+  );
   const takeCount = 1 + Math.floor(random() * 4);
   const lastTakeAt = openedAt + takeCount * 2 * MINUTE_MS;
   const takes = task.type === 'book_reading' ? {} : { takeCount, lastTakeAt };

@@ -17,5 +17,5 @@ export const SECOND_CLASS_NAMES = `
   .trim()
   .split(/\s+/);
 
-/** On the second class's name list, but not joined. */
+/** On the first class's name list, but not joined. */
 export const UNJOINED_NAMES = ['夏天佑', '白露'];

@@ -17,8 +17,6 @@ export function applyStackEnvironment({ projectId, ports }: Profile): void {
     EXPO_OFFLINE: '1',
   });
   // The functions run in another working directory.
-  for (const name of ['SPEECH_MODEL_DIR', 'OCR_MODEL_DIR']) {
-    const directory = process.env[name];
-    if (directory) process.env[name] = path.resolve(ROOT_DIRECTORY, directory);
-  }
+  if (process.env.SPEECH_MODEL_DIR) process.env.SPEECH_MODEL_DIR = path.resolve(process.env.SPEECH_MODEL_DIR);
+  if (process.env.OCR_MODEL_DIR) process.env.OCR_MODEL_DIR = path.resolve(process.env.OCR_MODEL_DIR);
 }

@@ -9,6 +9,7 @@ import { UiProvider } from '../components/ui/UiProvider';
 import { AccountContext } from '../hooks/useAccount';
 import { useFamilyBackgroundWork } from '../hooks/useFamilyBackgroundWork';
 import { useLiveDocument } from '../hooks/useLive';
+import { useTrackServerReachability } from '../hooks/useServerReachability';
 import { clearDeletedAccount } from '../services/accountService';
 import { getLiveData } from '../services/live';
 import { startReconnecting } from '../services/liveStores';
@@ -27,6 +28,7 @@ function AccountGate({ userId }: { userId: string }) {
   // A denied read is not proof of deletion, so it shows an error and keeps unsent work.
   const isAccountDeleted = user === null;
 
+  useTrackServerReachability(account.status === 'ready');
   useEffect(() => startReconnecting(), []);
   useEffect(() => clearDataOnSessionEnd(userId), [userId]);
   useEffect(() => {

@@ -41,6 +41,7 @@ function decodeDocument<T>(snapshot: DocumentSnapshot): T {
 
 export function buildQuery(firestore: Firestore, spec: QuerySpec): Query {
   const filters = spec.filters.map(([field, operator, value]) => where(field, operator, value));
+  if (spec.since) filters.push(where(spec.since.field, '>=', Timestamp.fromMillis(spec.since.time)));
   const ordering = spec.latest ? [orderBy(spec.latest.field, 'desc'), limit(spec.latest.limit)] : [];
   return query(collection(firestore, spec.collection), ...filters, ...ordering);
 }

@@ -1,9 +1,7 @@
 import type { ClientCollections } from '../domain/entities';
+import type { EpochMs } from '../domain/time';
 
 export type CollectionName = keyof ClientCollections;
-
-/** Firestore's limit on the values of one `in` filter. */
-export const MAX_IN_FILTER_SIZE = 30;
 
 type Filter = readonly [field: string, operator: '==' | 'in', value: string | readonly string[]];
 
@@ -13,6 +11,8 @@ export interface QuerySpec<Name extends CollectionName = CollectionName> {
   filters: readonly Filter[];
   /** Sorts by `field`, descending, and returns the first `limit` documents. */
   latest?: { field: string; limit: number };
+  /** Keeps the documents whose `field` is at or after `time`. */
+  since?: { field: string; time: EpochMs };
 }
 
 export interface DocumentSpec<Name extends CollectionName = CollectionName> {
@@ -69,13 +69,9 @@ export const queries = {
   batchTasks: (teacherId: string, batchId: string) => selectWhereEqual('tasks', { teacherId, batchId }),
   taskReminders: (teacherId: string, taskId: string) => selectWhereEqual('reminders', { teacherId, taskId }),
 
-  /** `taskIds` has at most `MAX_IN_FILTER_SIZE` entries. */
-  reportsOfTasks: (teacherId: string, taskIds: readonly string[]): QuerySpec<'reports'> => ({
-    collection: 'reports',
-    filters: [
-      ['teacherId', '==', teacherId],
-      ['taskId', 'in', taskIds],
-    ],
+  classReportsSince: (teacherId: string, classId: string, time: EpochMs): QuerySpec<'reports'> => ({
+    ...selectWhereEqual('reports', { teacherId, classId }),
+    since: { field: 'submittedAt', time },
   }),
 
   familyOpenTasks: (classId: string) => selectOpenTasks({ classId }),

@@ -19,8 +19,9 @@ const SERVER_INDEXES = [
 ];
 
 test('there is a composite index for every ordered query, and no other', () => {
-  const appIndexes = APP_QUERIES.flatMap(({ collection, filters, latest }) => {
+  const appIndexes = APP_QUERIES.flatMap(({ collection, filters, latest, since }) => {
     const equalityFields = filters.map(([field]) => field);
+    if (since) return [formatIndex(collection, equalityFields, `${since.field} ASCENDING`)];
     return latest ? [formatIndex(collection, equalityFields, `${latest.field} DESCENDING`)] : [];
   });
   const declaredIndexes = indexes.map(({ collectionGroup, fields }) => {

@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
   zoomHint: {
     position: 'absolute',
     right: space.sm,
-    top: space.sm,
+    bottom: space.sm,
     padding: space.sm,
     borderRadius: radii.pill,
     backgroundColor: colors.scrim,

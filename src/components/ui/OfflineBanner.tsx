@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsServerReachable } from '../../hooks/useServerReachability';
 import { layout } from '../../theme/layout';
 import { colors, radii, space } from '../../theme/tokens';
 import { Icon } from './Icon';
@@ -10,7 +11,8 @@ import { Text } from './Text';
 export function OfflineBanner() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  if (isOnline) return null;
+  const isServerReachable = useIsServerReachable();
+  if (isOnline && isServerReachable) return null;
   return (
     <View role="status" aria-live="polite" style={[layout.row, styles.banner]}>
       <Icon name="wifi-off" size={14} color={colors.onPrimary} />

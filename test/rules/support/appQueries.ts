@@ -44,7 +44,7 @@ export const QUERY_CASES: Record<keyof typeof queries, QueryCase[]> = {
   teacherClassTasks: [allowTeacherAndMembers(queries.teacherClassTasks('ownTeacher', 'class'))],
   batchTasks: [allowTeacher(queries.batchTasks('ownTeacher', 'batch'))],
   taskReminders: [allowTeacher(queries.taskReminders('ownTeacher', 'task'))],
-  reportsOfTasks: [allowTeacher(queries.reportsOfTasks('ownTeacher', ['task']))],
+  classReportsSince: [allowTeacher(queries.classReportsSince('ownTeacher', 'class', 0))],
   familyOpenTasks: [allowMembers(queries.familyOpenTasks('class'))],
   familyEndedTasks: [allowMembers(queries.familyEndedTasks('class', LIMIT))],
   work: WORK_COLLECTIONS.flatMap((name) =>

@@ -23,7 +23,7 @@ export function ClassStatisticsScreen({ route, navigation }: ScreenProps<'ClassS
   const [selectedPeriodId, setSelectedPeriodId] = useState<string | null>(null);
   const periods = listPeriods(getLiveData(tasks) ?? [], now);
   const selected = periods.find((period) => period.id === selectedPeriodId) ?? periods[0];
-  const records = useClassRecords(classId, selected?.tasks ?? []);
+  const records = useClassRecords(classId, selected?.tasks[0]);
 
   const formatPeriod = ({ term }: Period) =>
     term
