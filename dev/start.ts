@@ -9,7 +9,7 @@ import { DEMO_LOGINS } from './demo/logins';
 import { seedDemoSchoolOnce } from './demo/seedDemoSchool';
 import { DEV_PROFILE, getUrls, LOOPBACK_HOST } from './profiles';
 import { startEmulators } from './stack/emulators';
-import { buildDevFunctions, warmUpFunctions } from './stack/functions';
+import { buildDevFunctions, warmUpFunctions, warmUpScoringFunction } from './stack/functions';
 import { connectLocalBackend } from './stack/localBackend';
 import { checkPrerequisites } from './stack/preflight';
 import { runWithServices, StartupError } from './stack/processes';
@@ -76,5 +76,6 @@ runWithServices(async () => {
   setInterval(() => backend.runTick().catch(console.error), MINUTE_MS);
 
   printInstructions(networkAddress);
+  await warmUpScoringFunction(backend);
   await warmUpFunctions(DEV_PROFILE);
 });

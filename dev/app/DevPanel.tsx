@@ -23,6 +23,12 @@ async function fetchOutbox(standInsUrl: string): Promise<OutboxMessage[]> {
   return (await fetch(`${standInsUrl}/outbox`)).json();
 }
 
+function formatMessage(message: OutboxMessage): string {
+  const content =
+    message.kind === 'sms' ? `SMS to ${message.phone}: ${message.code}` : `Push: ${message.body}`;
+  return `${formatClockTime(message.sentAt)} ${content}`;
+}
+
 function RecentMessages({ standInsUrl }: { standInsUrl: string }) {
   const [messages, setMessages] = useState<OutboxMessage[]>([]);
   useEffect(() => {
@@ -33,15 +39,13 @@ function RecentMessages({ standInsUrl }: { standInsUrl: string }) {
   }, [standInsUrl]);
 
   if (messages.length === 0) return <Text secondary>None yet.</Text>;
-  return messages
-    .slice(-SHOWN_MESSAGE_COUNT)
-    .reverse()
-    .map((message, index) => (
-      <Text key={index} variant="small" selectable bold={message.kind === 'sms'}>
-        {formatClockTime(message.sentAt)}{' '}
-        {message.kind === 'sms' ? `SMS to ${message.phone}: ${message.code}` : `Push: ${message.body}`}
-      </Text>
-    ));
+  // A push to a whole class is shown once.
+  const lines = [...new Set(messages.map(formatMessage))].slice(-SHOWN_MESSAGE_COUNT).reverse();
+  return lines.map((line) => (
+    <Text key={line} variant="small" selectable>
+      {line}
+    </Text>
+  ));
 }
 
 /** A tab on the screen's edge that opens the demo logins and the SMS codes and pushes just issued. */

@@ -72,7 +72,7 @@ function drawRules({ columnCount, rowCount, cellSize }: Grid, paper: PageOptions
     <path d="${drawRows(rowCount, 0.5)}${drawColumns(columnCount, 0.5)}" stroke-dasharray="6 5" stroke-opacity="0.6"/>`;
 }
 
-function placeStrokes(
+function transformStrokes(
   strokes: Polyline[],
   cellIndex: number,
   { columnCount, cellSize }: Grid,
@@ -111,7 +111,7 @@ export async function drawPage({
     if (char === ' ') return [];
     const outline = readStrokeOutline(char);
     if (!outline) throw new Error(`characters contains "${char}", which has no stroke data`);
-    return [placeStrokes(jitterStrokes(outline, jitter, random), cellIndex, grid, emSize)];
+    return [transformStrokes(jitterStrokes(outline, jitter, random), cellIndex, grid, emSize)];
   });
   const polylines = glyphs.flat().map((stroke) => {
     const pressure = 0.82 + 0.18 * random();

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import type { BoundingBox } from '../../src/domain/entities';
 import { findPageBox, THUMBNAIL_EDGE_PX } from '../../src/domain/pageCrop';
 import { drawPage } from './drawPage';
-import { DESK_MARGIN_PX, placeOnDesk } from './placeOnDesk';
+import { DESK_MARGIN_PX, addDeskBackground } from './addDeskBackground';
 
 const WHOLE_PHOTO = { x: 0, y: 0, width: 1, height: 1 };
 
@@ -34,7 +34,7 @@ describe('findPageBox', () => {
       const y = DESK_MARGIN_PX / (height + 2 * DESK_MARGIN_PX);
       const pageBox = { x, y, width: 1 - 2 * x, height: 1 - 2 * y };
 
-      const box = await detectPage(await placeOnDesk(jpeg, deskColor));
+      const box = await detectPage(await addDeskBackground(jpeg, deskColor));
 
       expect(containsBox(box, pageBox)).toBe(true);
       expect(box.width * box.height).toBeLessThan(pageBox.width * pageBox.height * 1.25);

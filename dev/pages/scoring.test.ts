@@ -5,7 +5,7 @@ import { getScoreBand } from '../../src/domain/bands';
 import type { BoundingBox } from '../../src/domain/entities';
 import { computeHandwritingScore, computeHandwritingSubScores } from '../../src/domain/scoring/formulas';
 import { drawPage, type PageOptions } from './drawPage';
-import { DESK_MARGIN_PX, placeOnDesk } from './placeOnDesk';
+import { DESK_MARGIN_PX, addDeskBackground } from './addDeskBackground';
 import { readSamplePages } from './samplePages';
 
 const TARGETS = '春眠不觉晓处闻啼鸟夜来风';
@@ -52,7 +52,7 @@ describe('drawn pages', () => {
 
   it('reports boxes in the coordinates of the uncropped photo', async () => {
     const { jpeg, boxes, width } = await drawPage({ characters: TARGETS });
-    const { matches, photos } = await scorePhotos([await placeOnDesk(jpeg)]);
+    const { matches, photos } = await scorePhotos([await addDeskBackground(jpeg)]);
     const offsetPx = matches[0]!.box.x * photos[0]!.width - boxes[0]!.x * width;
     expect(Math.abs(offsetPx - DESK_MARGIN_PX)).toBeLessThan(8);
   });
@@ -134,7 +134,7 @@ describe('drawn pages', () => {
   });
 
   it('gives no score to an empty black grid on a desk', async () => {
-    const jpeg = await placeOnDesk(await drawJpeg({ characters: '', ruleColor: '#333' }));
+    const jpeg = await addDeskBackground(await drawJpeg({ characters: '', ruleColor: '#333' }));
     expect(await analyzePhotos([jpeg], GRID_LIKE_TARGETS)).toMatchObject({ status: 'unscorable' });
   });
 

@@ -5,6 +5,7 @@ import { FUNCTIONS_BUILD_OPTIONS } from '../../scripts/functionsBuild';
 import type { CallName } from '../../src/domain/calls';
 import { getUrls, type Profile } from '../profiles';
 import { ROOT_DIRECTORY } from './environment';
+import type { LocalBackend } from './localBackend';
 
 const DEV_BUILD_OPTIONS = {
   ...FUNCTIONS_BUILD_OPTIONS,
@@ -25,4 +26,10 @@ export async function warmUpFunctions(
   names: readonly CallName[] = CALL_NAMES,
 ): Promise<void> {
   for (const name of names) await fetch(`${getUrls(profile).functions}/${name}`, { method: 'OPTIONS' });
+}
+
+/** Starts the process of `runScoringJob` with a job that it cannot claim. */
+export async function warmUpScoringFunction({ firestore }: LocalBackend): Promise<void> {
+  const job = await firestore.collection('scoringJobs').add({ submissionId: 'warm-up' });
+  await job.delete();
 }

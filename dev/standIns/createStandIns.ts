@@ -30,5 +30,3 @@ export function createStandIns(rootDirectory: string, profile: Profile, log?: (l
     }),
   };
 }
-
-export type StandIns = ReturnType<typeof createStandIns>;

@@ -20,7 +20,7 @@ export function useAction<Args extends unknown[], T>(
   const [isPending, setIsPending] = useState(false);
   const [error, setError] = useState<AppError | null>(null);
 
-  async function execute(args: Args): Promise<ActionResult<T>> {
+  async function executeAction(args: Args): Promise<ActionResult<T>> {
     setIsPending(true);
     setError(null);
     try {
@@ -32,13 +32,13 @@ export function useAction<Args extends unknown[], T>(
     }
   }
 
-  function run(...args: Args): Promise<ActionResult<T>> {
-    pendingResult.current ??= execute(args).finally(() => {
+  function runAction(...args: Args): Promise<ActionResult<T>> {
+    pendingResult.current ??= executeAction(args).finally(() => {
       pendingResult.current = null;
       setIsPending(false);
     });
     return pendingResult.current;
   }
 
-  return { run, isPending, error, clearError: () => setError(null) };
+  return { run: runAction, isPending, error, clearError: () => setError(null) };
 }

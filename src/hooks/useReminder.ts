@@ -10,7 +10,7 @@ import { useSnackbarAction } from './useSnackbarAction';
 
 interface ReminderAction {
   /** Asks for confirmation, then sends one reminder. Resolves to whether it was sent. */
-  remind: (students: readonly Student[]) => Promise<boolean>;
+  remindFamilies: (students: readonly Student[]) => Promise<boolean>;
   isPending: boolean;
 }
 
@@ -23,7 +23,7 @@ export function useReminder(taskId: string): ReminderAction {
     showSnackbar(t('live.reminders.sent', { count: remindedCount }));
   });
 
-  async function remind(students: readonly Student[]) {
+  async function remindFamilies(students: readonly Student[]) {
     const isConfirmed = await confirm({
       title:
         students.length === 1
@@ -37,5 +37,5 @@ export function useReminder(taskId: string): ReminderAction {
     return result.ok;
   }
 
-  return { remind, isPending: sending.isPending };
+  return { remindFamilies, isPending: sending.isPending };
 }

@@ -27,7 +27,7 @@ function createSharedStore<T>(key: string, listen: ListenFunction<T>): LiveStore
   let subscriberCount = 0;
   let idleTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function retry(): void {
+  function retryListener(): void {
     void restartFirestoreConnection();
     startListener();
   }
@@ -38,7 +38,7 @@ function createSharedStore<T>(key: string, listen: ListenFunction<T>): LiveStore
       mirrorKey: key,
       listen,
       state,
-      retry,
+      retry: retryListener,
     });
     stopFunctionsByKey.set(key, () => {
       stopMirroredListener();

@@ -65,7 +65,7 @@ describe('drafts', () => {
 
   it('keeps the order of photos through a retake and a removal', async () => {
     await Promise.all(['a', 'b', 'c'].map((uri) => app.addPhoto(ASSIGNMENT, uri)));
-    await app.replacePhoto(ASSIGNMENT, 0, 'retake');
+    await app.recomputePhotoLayout(ASSIGNMENT, 0, 'retake');
     await app.removePhoto(ASSIGNMENT, 1);
     await submitDrafts(app);
     expect(phone.server.submissions).toMatchObject([{ contents: ['retake', 'c'] }]);

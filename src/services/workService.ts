@@ -65,7 +65,7 @@ export async function addPhoto(assignment: Assignment, photoUri: string): Promis
   reportTake(getWorkOwnership(assignment));
 }
 
-export async function replacePhoto(
+export async function recomputePhotoLayout(
   assignment: Assignment,
   photoIndex: number,
   photoUri: string,

@@ -18,17 +18,11 @@ import {
   readPushes,
   rescheduleTask,
 } from './support/data';
-import {
-  getButton,
-  getHeading,
-  getTaskPath,
-  listSubmissions,
-  READING_MICROPHONE,
-  recordTake,
-} from './support/familySteps';
+import { getTaskPath, listSubmissions, READING_MICROPHONE, recordTake } from './support/familySteps';
+import { getButton, getHeading } from './support/locators';
 import { expect, requireSpeechModel, test, type OpenApp } from './support/fixtures';
 import { disconnectPage } from './support/offline';
-import { listTeacherTasks, publishDraft } from './publishSupport';
+import { listTeacherTasks, publishDraft } from './support/publishSteps';
 
 const SCORING_TIMEOUT = { timeout: MINUTE_MS };
 

@@ -3,7 +3,8 @@ import { DAY_MS, SECOND_MS } from '../../src/domain/durations';
 import { getSubmissionId } from '../../src/domain/entities';
 import { fromShanghaiClock, toDateKey } from '../../src/domain/time';
 import { backend, buildBookContent, createClassroom, getDocument, publishTask } from './support/data';
-import { getButton, getHeading, getTaskPath, recordTake } from './support/familySteps';
+import { getTaskPath, recordTake } from './support/familySteps';
+import { getButton, getHeading } from './support/locators';
 import { expect, expectNoSeriousAxeViolations, requireSpeechModel, test } from './support/fixtures';
 
 const RETELLING = RETELLING_CLIPS['retelling-fair'];

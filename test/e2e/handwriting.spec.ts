@@ -2,11 +2,12 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { drawPage } from '../../dev/pages/drawPage';
-import { placeOnDesk } from '../../dev/pages/placeOnDesk';
+import { addDeskBackground } from '../../dev/pages/addDeskBackground';
 import type { Task } from '../../src/domain/entities';
 import { LIMITS } from '../../src/domain/limits';
 import { backend, buildHandwritingContent, createClassroom, publishTask } from './support/data';
-import { getButton, getHeading, getTaskPath, listSubmissions } from './support/familySteps';
+import { getTaskPath, listSubmissions } from './support/familySteps';
+import { getButton, getHeading } from './support/locators';
 import { expect, expectNoSeriousAxeViolations, test, type OpenApp } from './support/fixtures';
 
 const SCORING_TIMEOUT = { timeout: 60_000 };
@@ -83,7 +84,7 @@ test.describe('handwriting', { tag: '@handwriting' }, () => {
   }) => {
     const { page, task } = await openHandwritingTask(openApp);
     const cameraOriginal = await sharp(
-      await placeOnDesk((await drawPage({ characters: '春眠不觉晓处闻鸟' })).jpeg),
+      await addDeskBackground((await drawPage({ characters: '春眠不觉晓处闻鸟' })).jpeg),
     )
       .rotate(270)
       .resize(2700)

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '../../src/domain/durations';
 import { seedAttempt } from './support/attempts';
 import { backend, buildReadingContent, createClassroom, createFamily, publishTask } from './support/data';
-import { getButton } from './support/familySteps';
+import { getButton } from './support/locators';
 import { expect, expectNoSeriousAxeViolations, test, type OpenApp } from './support/fixtures';
 
 async function openAsParentOfTwins(openApp: OpenApp) {

@@ -14,14 +14,8 @@ import {
   getDocument,
   publishTask,
 } from './support/data';
-import {
-  getButton,
-  getHeading,
-  getTaskPath,
-  listSubmissions,
-  openReadingTask,
-  recordTake,
-} from './support/familySteps';
+import { getTaskPath, listSubmissions, openReadingTask, recordTake } from './support/familySteps';
+import { getButton, getHeading } from './support/locators';
 import { expect, expectNoSeriousAxeViolations, test, type OpenApp } from './support/fixtures';
 
 const OFFLINE_BANNER = 'Offline. Showing what was last saved.';

@@ -2,11 +2,11 @@ import { DAY_MS } from '../../src/domain/durations';
 import { fromShanghaiClock, toDateKey } from '../../src/domain/time';
 import {
   createTeacherWithClasses,
-  getButton,
   listTeacherTasks,
   openAsTeacher,
   publishDraft,
-} from './publishSupport';
+} from './support/publishSteps';
+import { getButton } from './support/locators';
 import { backend, buildBookContent, getDocument, publishTask, publishTasks } from './support/data';
 import { expect, expectNoSeriousAxeViolations, test } from './support/fixtures';
 

@@ -4,13 +4,8 @@ import { getClipPath, SILENT_CLIP } from '../../dev/clips';
 import { getWorkId } from '../../src/domain/entities';
 import { seedAttempt } from './support/attempts';
 import { backend, buildReadingContent, getDocument } from './support/data';
-import {
-  getButton,
-  listSubmissions,
-  openReadingTask,
-  recordTake,
-  startRecording,
-} from './support/familySteps';
+import { listSubmissions, openReadingTask, recordTake, startRecording } from './support/familySteps';
+import { getButton } from './support/locators';
 import { expect, expectNoSeriousAxeViolations, test } from './support/fixtures';
 
 test('leaving during a recording keeps a playable draft, also after a reload', async ({ openApp }) => {

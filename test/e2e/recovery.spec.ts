@@ -1,6 +1,6 @@
 import { getUrls, TEST_PROFILE } from '../../dev/profiles';
 import { backend, createClassroom, createTeacher, publishTask } from './support/data';
-import { getButton } from './support/familySteps';
+import { getButton } from './support/locators';
 import { expect, test } from './support/fixtures';
 
 test(

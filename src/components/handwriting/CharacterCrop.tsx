@@ -19,7 +19,7 @@ interface CharacterCropProps {
 const FILL_FRACTION = 0.74;
 
 /** Returns the size and position of the whole photo that centre the character in a square of `size`. */
-function placePhoto({ box, photo }: WrittenCharacter, size: number) {
+function computePhotoLayout({ box, photo }: WrittenCharacter, size: number) {
   const scale = (size * FILL_FRACTION) / Math.max(box.width * photo.width, box.height * photo.height);
   const photoSize = scaleSize(rotateSize(photo, photo.rotation), scale);
   const { x, y, width, height } = rotateBox(box, photo.rotation);
@@ -33,7 +33,7 @@ function placePhoto({ box, photo }: WrittenCharacter, size: number) {
 function CroppedPhoto({ char, written, size }: CharacterCropProps & { written: WrittenCharacter }) {
   const url = useMediaUrl(written.mediaKey);
   if (!('data' in url)) return null;
-  const { photoSize, left, top } = placePhoto(written, size);
+  const { photoSize, left, top } = computePhotoLayout(written, size);
   const source = { uri: url.data, cacheKey: written.mediaKey ?? undefined };
   return (
     <View style={[styles.photo, { left, top }]}>

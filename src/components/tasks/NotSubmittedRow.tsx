@@ -30,7 +30,7 @@ export const NotSubmittedRow = memo(
   function NotSubmittedRow({ taskId, work, state, canRemind, isSelected, onSelect }: NotSubmittedRowProps) {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const { remind, isPending } = useReminder(taskId);
+    const { remindFamilies, isPending } = useReminder(taskId);
     const { student, progress, readingLog } = work;
     const hasSubmitted = isSubmittedWork(work);
     const isDisabled = !canRemind || hasSubmitted;
@@ -60,7 +60,7 @@ export const NotSubmittedRow = memo(
             variant="tinted"
             label={t('live.reminders.one', { name: student.name })}
             disabled={isDisabled || isPending}
-            onPress={() => void remind([student])}
+            onPress={() => void remindFamilies([student])}
           />
         }
       >

@@ -20,7 +20,7 @@ interface ReminderBarProps {
 export function ReminderBar({ overview, selectedIds, now, onSent }: ReminderBarProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { remind, isPending } = useReminder(overview.task.id);
+  const { remindFamilies, isPending } = useReminder(overview.task.id);
 
   const students = overview.summary.notSubmitted.map((work) => work.student);
   const selectedStudents = students.filter((student) => selectedIds.includes(student.id));
@@ -29,7 +29,7 @@ export function ReminderBar({ overview, selectedIds, now, onSent }: ReminderBarP
   const isBlocked = nextAllowedAt !== null || !isOnline;
 
   async function sendReminder() {
-    if (await remind(hasSelection ? selectedStudents : students)) onSent();
+    if (await remindFamilies(hasSelection ? selectedStudents : students)) onSent();
   }
 
   return (

@@ -41,7 +41,7 @@ export function BottomSheet({
 
   /** A native modal consumes Android's back button, so the sheet forwards it to a dialog that covers it. */
   function closeTopLayer() {
-    if (confirmRequest) confirmRequest.respond(false);
+    if (confirmRequest) confirmRequest.resolveConfirmation(false);
     else onClose();
   }
 

@@ -26,12 +26,12 @@ export function ConfirmDialog() {
     confirmLabel,
     cancelLabel = t('common.actions.cancel'),
     destructive,
-    respond,
+    resolveConfirmation,
   } = request;
   return (
     <Modal
       visible
-      onDismiss={() => respond(false)}
+      onDismiss={() => resolveConfirmation(false)}
       overlayAccessibilityLabel={t('common.actions.close')}
       style={styles.wrapper}
       contentContainerStyle={styles.surface}
@@ -50,14 +50,14 @@ export function ConfirmDialog() {
             <Button
               label={cancelLabel}
               variant="neutral"
-              onPress={() => respond(false)}
+              onPress={() => resolveConfirmation(false)}
               style={styles.action}
             />
           )}
           <Button
             label={confirmLabel}
             variant={destructive ? 'danger' : 'primary'}
-            onPress={() => respond(true)}
+            onPress={() => resolveConfirmation(true)}
             style={styles.action}
           />
         </View>

@@ -11,7 +11,7 @@ export interface ConfirmOptions {
 }
 
 interface ConfirmRequest extends ConfirmOptions {
-  respond: (isConfirmed: boolean) => void;
+  resolveConfirmation: (isConfirmed: boolean) => void;
 }
 
 type Confirm = (options: ConfirmOptions) => Promise<boolean>;
@@ -29,11 +29,11 @@ export function ConfirmProvider({ children }: PropsWithChildren) {
     resolveLatestRef.current?.(false);
     return new Promise((resolve) => {
       resolveLatestRef.current = resolve;
-      function respond(isConfirmed: boolean) {
+      function resolveConfirmation(isConfirmed: boolean) {
         setRequest(null);
         resolve(isConfirmed);
       }
-      setRequest({ ...options, respond });
+      setRequest({ ...options, resolveConfirmation });
     });
   }, []);
 

@@ -2,7 +2,7 @@ import { getAssignmentId } from '../../domain/assignments';
 import type { HandwritingTask } from '../../domain/entities';
 import { useFileUris } from '../../hooks/useFileUris';
 import { useSnackbarAction } from '../../hooks/useSnackbarAction';
-import { addPhoto, removePhoto, replacePhoto } from '../../services/workService';
+import { addPhoto, removePhoto, recomputePhotoLayout } from '../../services/workService';
 import { PhotoCapture } from '../handwriting/PhotoCapture';
 import { TargetCharacters } from '../handwriting/TargetCharacters';
 import { Card } from '../ui/Card';
@@ -27,7 +27,7 @@ export function HandwritingView(props: TaskViewProps<HandwritingTask>) {
           ownerKey={getAssignmentId(assignment)}
           photoUris={photoUris}
           onAdd={(uri) => addPhoto(assignment, uri)}
-          onReplace={(index, uri) => replacePhoto(assignment, index, uri)}
+          onReplace={(index, uri) => recomputePhotoLayout(assignment, index, uri)}
           onRemove={(index) => remove.run(assignment, index)}
         />
       )}

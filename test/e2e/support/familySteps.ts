@@ -1,22 +1,15 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { getClipPath, READING_CLIPS } from '../../../dev/clips';
 import type { Student, Task } from '../../../src/domain/entities';
 import { backend, createClassroom, listDocuments, publishTask } from './data';
+import { getButton } from './locators';
 import type { OpenApp } from './fixtures';
 
 export const READING_MICROPHONE = getClipPath(READING_CLIPS['jing-ye-si']);
 
 export function getTaskPath(task: Task, student: Student): string {
   return `/task/${task.id}/${student.id}`;
-}
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getHeading(page: Page, name: string): Locator {
-  return page.getByRole('heading', { name, exact: true });
 }
 
 /** Publishes a read-aloud task to a new class and opens it as the parent. */

@@ -22,7 +22,7 @@ export interface FormFit {
   transform: Affine;
 }
 
-interface PlacedPoint extends Omit<StrokePoint, 'weight'> {
+interface TransformedPoint extends Omit<StrokePoint, 'weight'> {
   /** The point in the model form. */
   source: Point;
   strokeIndex: number;
@@ -71,8 +71,8 @@ function alignMoments(form: ModelForm, skeleton: readonly StrokePoint[]): Affine
   return { xx: x.scale, xy: 0, yx: 0, yy: y.scale, dx: x.offset, dy: y.offset };
 }
 
-function placeForm(form: ModelForm, transforms: readonly Affine[]): PlacedPoint[] {
-  const points: PlacedPoint[] = [];
+function transformForm(form: ModelForm, transforms: readonly Affine[]): TransformedPoint[] {
+  const points: TransformedPoint[] = [];
   form.forEach((stroke, strokeIndex) => {
     const transform = transforms[strokeIndex]!;
     stroke.forEach((source, index) => {
@@ -90,7 +90,7 @@ function placeForm(form: ModelForm, transforms: readonly Affine[]): PlacedPoint[
 }
 
 function createMatch(
-  { source, strokeIndex }: PlacedPoint,
+  { source, strokeIndex }: TransformedPoint,
   target: Point,
   cost: number,
   share: number,
@@ -104,7 +104,7 @@ function matchPoints(
   transforms: readonly Affine[],
   skeleton: readonly StrokePoint[],
 ): Match[] {
-  const modelPoints = placeForm(form, transforms);
+  const modelPoints = transformForm(form, transforms);
   const inkCosts = new Float64Array(skeleton.length).fill(UNMATCHED_COST);
   const nearestModelIndexes = new Int32Array(skeleton.length);
   const modelMatches = modelPoints.map((modelPoint, modelIndex) => {

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { backend, createClass, createTeacher, listDocuments, type Account } from './support/data';
-import { expect, type OpenApp } from './support/fixtures';
+import { backend, createClass, createTeacher, listDocuments, type Account } from './data';
+import { expect, type OpenApp } from './fixtures';
+import { getButton } from './locators';
 
 export async function createTeacherWithClasses() {
   const teacher = await createTeacher();
@@ -16,10 +17,6 @@ export async function createTeacherWithClasses() {
 export async function openAsTeacher(openApp: OpenApp, path = '/publish') {
   const { teacher } = await createTeacherWithClasses();
   return { teacher, page: await openApp({ account: teacher, path }) };
-}
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 export function listTeacherTasks(teacher: Account) {
