@@ -106,7 +106,7 @@ test.describe('acceptance', { tag: '@acceptance' }, () => {
     await createFamily(await createClass(teacher, { number: 3 }));
     const page = await openApp({ account: teacher, path: '/library' });
 
-    await page.getByRole('button', { name: '山行' }).click();
+    await getButton(page, /^山行/).click();
     await getButton(page, 'Use in task').click();
     const tasks = await publishDraft(page, teacher);
 

@@ -31,7 +31,7 @@ function findRuns(glyphs: Glyph[], { start, end, near, far }: RowAxis, character
   return runs.filter(({ bounds }) => bounds[end] - bounds[start] > characterSize * MIN_RUN_LENGTH);
 }
 
-/** Returns the page coordinates of the run's two ends and of the places where little ink crosses it. */
+/** Returns the page coordinates of the run's two ends and of the positions where little ink crosses it. */
 function findCuts(
   { blobs, bounds }: Glyph,
   ink: GrayImage,

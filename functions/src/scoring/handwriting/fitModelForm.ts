@@ -12,7 +12,7 @@ export interface FormFit {
   layoutError: number;
   /** Mean mismatch that remains after each stroke is aligned by itself. */
   strokeError: number;
-  /** Mean distance that the strokes had to move from their places. */
+  /** Mean distance that the strokes had to move from their model positions. */
   displacement: number;
   /** The length of all the model form's strokes, in points. */
   pointCount: number;

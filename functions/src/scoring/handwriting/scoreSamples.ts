@@ -53,7 +53,7 @@ function computeStrokeError(fit: FormFit, confidence: number): number {
   return (fit.strokeError + fit.layoutError) / 2 / getComplexity(fit) ** 0.45 + DOUBT_WEIGHT * doubt;
 }
 
-/** How far the strokes sit from their places in the character. */
+/** How far the strokes sit from their model positions in the character. */
 function computeStructureError(fit: FormFit): number {
   return (fit.placementError + fit.displacement / 2) / getComplexity(fit) ** 0.25;
 }
