@@ -19,8 +19,9 @@ export function readClip(clip: Clip): MediaFile {
   };
 }
 
+/** A pause counts half, because it costs fewer points than a wrong character. */
 function countFaults(clip: ReadingClip): number {
-  return clip.wrongIndexes.length + clip.missingIndexes.length + clip.pauses.length;
+  return clip.wrongIndexes.length + clip.missingIndexes.length + clip.pauses.length / 2;
 }
 
 /** Picks among the clips of a text: the higher `difficulty` is, the more faults the clip has. */
